@@ -1,0 +1,21 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native',
+  '@react-navigation',
+  '@noble',
+  'immer',
+  'react-redux',
+  '@reduxjs',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
+  testTimeout: 60_000,
+};
