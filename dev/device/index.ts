@@ -1,0 +1,11 @@
+export { OWN_ACTIVITY, STOCK_HOME_ACTIVITY, type Activity, type SystemScreen } from './activities';
+export type { CallName, CallRecord } from './CallInterceptor';
+export type { ActivityQuery } from './createDeviceControls';
+export { createFakeDevice, type FakeDevice } from './createFakeDevice';
+export type { FakeDeviceOptions, InitialDeviceState } from './FakeDeviceOptions';
+export { ALL_PERMISSIONS_GRANTED, FIRST_RUN_STATUS, type Permission } from './FakeDeviceStatus';
+export type { DocumentProvider, PickedDocument, SavedDocument } from './FakeDocumentPicker';
+export type { FakePackage } from './FakePackage';
+export { BROWSER, CALCULATOR, MAPS, NOTES, PHONE_PACKAGES } from './fixtures/phonePackages';
+export { CAMERA, PEN_HELPER, SETTINGS } from './fixtures/systemPackages';
+export { createMemoryStorage, type KeyValueStorage } from './keyValueStorage';

@@ -1,0 +1,1 @@
+export { FakeStore as InMemoryStore } from '../dev/device/FakeStore';
