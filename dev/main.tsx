@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/app';
+import { createPreviewDevice } from './preview/createPreviewDevice';
+import { DeviceScreen } from './preview/DeviceScreen';
+import { PhoneFrame } from './preview/PhoneFrame';
+
+const MAX_TABLET_WIDTH_PX = 840;
+
+const root = createRoot(document.getElementById('root')!);
+const isFrameDisabled = new URLSearchParams(location.search).get('frame') === 'none';
+
+if (isFrameDisabled || window.innerWidth <= MAX_TABLET_WIDTH_PX) {
+  const device = createPreviewDevice();
+  window.fakeDevice = device;
+  window.parent.fakeDevice = device;
+  root.render(
+    <DeviceScreen device={device}>
+      <App dependencies={device.dependencies} />
+    </DeviceScreen>,
+  );
+} else {
+  root.render(<PhoneFrame />);
+}
