@@ -1,0 +1,3 @@
+export * from './browserTabs';
+export * from './namePatterns';
+export * from './systemPackages';
