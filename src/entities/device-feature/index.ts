@@ -1,0 +1,3 @@
+export * from './featureDefinitions';
+export * from './resolveFeatures';
+export * from './types';
