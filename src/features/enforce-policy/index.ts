@@ -1,0 +1,2 @@
+export * from './buildDevicePolicy';
+export * from './buildEnforcementPolicy';
