@@ -113,6 +113,7 @@ body {
   max-height: 100%;
   padding: 24px;
   overflow-y: auto;
+  color-scheme: light dark;
   border-radius: 16px;
   background: var(--surface);
 
