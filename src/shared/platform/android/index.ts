@@ -1,0 +1,1 @@
+export { createAndroidDependencies } from './createAndroidDependencies';
