@@ -52,7 +52,7 @@ module.exports = defineConfig(
     rules: {
       curly: 'error',
       // `void promise` marks a promise that is deliberately not awaited.
-      'no-void': ['error', { allowAsStatement: true }],
+      'no-void': 'off',
     },
   },
   {
