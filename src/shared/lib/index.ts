@@ -1,0 +1,5 @@
+export * from './createTaskQueue';
+export * from './logError';
+export * from './parseStoredJson';
+export * from './removeDuplicates';
+export * from './useAsyncAction';
