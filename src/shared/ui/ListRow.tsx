@@ -1,0 +1,103 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+import { SIDE_MARGIN } from '../theme';
+import { AppText, type Tone } from './AppText';
+import { FlatPressable } from './FlatPressable';
+import { Glyph, type GlyphName } from './Glyph';
+
+export interface RowContentProps {
+  title: string;
+  detail?: string;
+  detailTone?: Tone;
+  /** Limits `title` and `detail` to this many lines each, for text that apps supply. */
+  maxLineCount?: number;
+  glyph?: GlyphName;
+  leading?: ReactNode;
+  tag?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function RowContent({
+  title,
+  detail,
+  detailTone = 'secondaryText',
+  maxLineCount,
+  glyph,
+  leading,
+  tag,
+  trailing,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {glyph ? <Glyph name={glyph} size={28} /> : leading}
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={maxLineCount}>
+            {title}
+          </AppText>
+          {tag}
+        </View>
+        {detail ? (
+          <AppText variant="detail" tone={detailTone} numberOfLines={maxLineCount}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+}
+
+export function ListRow(props: RowContentProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <RowContent {...props} />
+    </View>
+  );
+}
+
+export interface PressableRowProps extends RowContentProps {
+  onPress: () => void;
+  role?: PressableProps['role'];
+  isChecked?: boolean;
+  /** Read by TalkBack after the title. Default: `detail`. */
+  hint?: string;
+}
+
+export function PressableRow({
+  onPress,
+  role = 'button',
+  isChecked,
+  hint,
+  ...content
+}: PressableRowProps): ReactElement {
+  return (
+    <FlatPressable
+      role={role}
+      aria-label={content.title}
+      aria-checked={isChecked}
+      accessibilityHint={hint ?? content.detail}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <RowContent {...content} />
+    </FlatPressable>
+  );
+}
+
+export function LinkRow(props: PressableRowProps): ReactElement {
+  return <PressableRow trailing={<Glyph name="chevron" tone="secondaryText" />} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: SIDE_MARGIN,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+});
