@@ -1,3 +1,4 @@
 export * from './featureDefinitions';
+export * from './featuresSlice';
 export * from './resolveFeatures';
 export * from './types';

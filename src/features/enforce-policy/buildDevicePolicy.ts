@@ -1,4 +1,5 @@
 import type { SystemComponents } from '../../entities/device-feature';
+import { supportsDeviceOwnerMode } from '../../entities/device-status';
 import {
   ANY_PACKAGE,
   type DevicePolicy,
@@ -6,8 +7,6 @@ import {
   type LockTaskFeature,
 } from '../../shared/platform';
 
-/** Below this level, lock task mode has no Home button. */
-const MIN_DEVICE_OWNER_SDK_LEVEL = 28;
 const MIN_BLOCK_ACTIVITY_START_SDK_LEVEL = 30;
 
 /** `keyguard` and `notifications` keep emergency calls and incoming calls reachable. */
@@ -35,10 +34,6 @@ export interface DevicePolicyInput {
   sdkLevel: number;
   policy: EnforcementPolicy;
   systemComponents: SystemComponents;
-}
-
-export function supportsDeviceOwnerMode(sdkLevel: number): boolean {
-  return sdkLevel >= MIN_DEVICE_OWNER_SDK_LEVEL;
 }
 
 /**

@@ -1,9 +1,9 @@
+import { supportsDeviceOwnerMode } from '../../../entities/device-status';
 import { FIXTURE_POLICY_INPUT } from '../../../../test/enforcementFixture';
 import { ANY_PACKAGE, OWN_PACKAGE_NAME } from '../../../shared/platform';
 import {
   buildDevicePolicy,
   EMPTY_DEVICE_POLICY,
-  supportsDeviceOwnerMode,
   type DevicePolicyInput,
 } from '../buildDevicePolicy';
 import { buildEnforcementPolicy } from '../buildEnforcementPolicy';

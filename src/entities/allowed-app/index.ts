@@ -1,0 +1,3 @@
+export * from './allowListSlice';
+export * from './getAllowanceScope';
+export * from './types';

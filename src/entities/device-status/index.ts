@@ -1,0 +1,2 @@
+export * from './deviceStatusSlice';
+export * from './protection';

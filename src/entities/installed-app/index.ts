@@ -1,0 +1,3 @@
+export * from './AppIcon';
+export * from './installedAppsSlice';
+export * from './useAppDetails';

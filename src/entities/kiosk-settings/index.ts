@@ -1,0 +1,4 @@
+export * from './adminSessionSlice';
+export * from './preferencesSlice';
+export * from './settingsSlice';
+export * from './useFormDraft';

@@ -1,0 +1,58 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+
+export const settingsSchema = v.object({
+  mode: v.picklist(['LOCKED', 'UNLOCKED']),
+  setupSeen: v.boolean(),
+  /** The kiosk was unlocked with the PIN or the recovery code, so automatic relock applies. */
+  isRelockArmed: v.boolean(),
+  /** The state file was damaged or missing, and the administrator has not dismissed the notice. */
+  wasReset: v.boolean(),
+});
+
+export type KioskSettings = v.InferOutput<typeof settingsSchema>;
+
+const initialState: KioskSettings = {
+  mode: 'UNLOCKED',
+  setupSeen: false,
+  isRelockArmed: false,
+  wasReset: false,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    markLocked(settings) {
+      settings.mode = 'LOCKED';
+      settings.isRelockArmed = false;
+    },
+    markUnlocked(settings) {
+      settings.mode = 'UNLOCKED';
+      settings.isRelockArmed = true;
+    },
+    disarmRelock(settings) {
+      settings.isRelockArmed = false;
+    },
+    markSetupSeen(settings) {
+      settings.setupSeen = true;
+    },
+    setWasReset(settings, action: PayloadAction<boolean>) {
+      settings.wasReset = action.payload;
+    },
+  },
+});
+
+export const { markLocked, markUnlocked, disarmRelock, markSetupSeen, setWasReset } =
+  settingsSlice.actions;
+
+export function selectIsLocked(state: RootState): boolean {
+  return state.settings.mode === 'LOCKED';
+}
+
+/** Returns null while automatic relock does not apply. */
+export function selectRelockTimeoutMs({ settings, preferences }: RootState): number | null {
+  return settings.isRelockArmed && preferences.autoRelockMinutes > 0
+    ? preferences.autoRelockMinutes * 60_000
+    : null;
+}
