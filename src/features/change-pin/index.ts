@@ -1,0 +1,2 @@
+export * from './changePin';
+export * from './validatePinForm';

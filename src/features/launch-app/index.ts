@@ -1,0 +1,2 @@
+export * from './activeAppSlice';
+export * from './selectTiles';

@@ -1,0 +1,4 @@
+export * from './AutoRelock';
+export * from './LockDialog';
+export * from './lockKiosk';
+export * from './RelockPicker';

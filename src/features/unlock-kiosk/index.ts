@@ -1,0 +1,2 @@
+export * from './unlockKiosk';
+export * from './useUnlockEffect';
