@@ -1,0 +1,5 @@
+export * from './configSchema';
+export * from './diffConfigs';
+export * from './parseConfig';
+export * from './serializeConfig';
+export * from './transferConfig';
