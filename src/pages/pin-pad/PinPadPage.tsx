@@ -1,0 +1,118 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  getPinFailureMessage,
+  MAX_PIN_LENGTH,
+  MIN_PIN_LENGTH,
+  useLockoutSeconds,
+  type VerificationFailure,
+} from '../../entities/pin';
+import { EmergencyCallButton } from '../../features/call-emergency';
+import { unlockWithPin, useUnlockEffect } from '../../features/unlock-kiosk';
+import { formatCountdown } from '../../shared/i18n';
+import { useAsyncAction } from '../../shared/lib';
+import type { PageProps } from '../../shared/navigation';
+import { useDependencies } from '../../shared/platform';
+import { useAppDispatch } from '../../shared/state';
+import { AppText, Glyph, PromptPage, TextButton, useWindowLayout } from '../../shared/ui';
+import { Keypad } from './Keypad';
+import { PinDots } from './PinDots';
+
+export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { haptics } = useDependencies();
+  const { isTall, isShortLandscape } = useWindowLayout();
+  const lockoutSeconds = useLockoutSeconds();
+  const [pin, setPin] = useState('');
+  const [failure, setFailure] = useState<VerificationFailure | 'tooShort' | null>(null);
+  const [rejectionCount, setRejectionCount] = useState(0);
+  const isLockedOut = lockoutSeconds > 0;
+
+  useUnlockEffect(() => {
+    if (route.params) {
+      navigation.navigate('Setup', { initialTarget: route.params.setupTarget });
+    } else {
+      navigation.navigate('Settings');
+    }
+  });
+
+  const appendDigit = useCallback(
+    (digit: string) => setPin(digits => (digits + digit).slice(0, MAX_PIN_LENGTH)),
+    [],
+  );
+
+  const submit = useAsyncAction(async () => {
+    if (pin.length < MIN_PIN_LENGTH) {
+      // An empty entry is the second tap of a double tap, and must not hide the first tap's result.
+      setFailure(previous => (pin === '' && previous !== null ? previous : 'tooShort'));
+      return;
+    }
+    const verification = await dispatch(unlockWithPin(pin));
+    if (verification.status !== 'correct') {
+      setPin('');
+      setFailure(verification);
+      setRejectionCount(count => count + 1);
+      haptics.signalError();
+    }
+  });
+
+  const errorText =
+    failure === 'tooShort' ? t('pin.errors.tooShort') : getPinFailureMessage(t, failure, 0);
+
+  const links = (
+    <View>
+      <View style={styles.links}>
+        <TextButton label={t('common.cancel')} onPress={navigation.goBack} />
+        <TextButton label={t('forgotPin.title')} onPress={() => navigation.navigate('ForgotPin')} />
+      </View>
+      <EmergencyCallButton />
+    </View>
+  );
+
+  const message = (
+    <>
+      {isTall && <Glyph name={isLockedOut ? 'stopwatch' : 'padlock'} size={64} />}
+      <AppText role="heading" variant="title" isCentered>
+        {isLockedOut ? t('pinPad.waitTitle') : t('pinPad.title')}
+      </AppText>
+      {isLockedOut ? (
+        <AppText role="timer" aria-live="polite" variant="digits">
+          {formatCountdown(lockoutSeconds)}
+        </AppText>
+      ) : (
+        <PinDots digitCount={pin.length} rejectionCount={rejectionCount} />
+      )}
+      <AppText
+        aria-live="polite"
+        tone={isLockedOut ? 'secondaryText' : 'errorText'}
+        isCentered
+        style={styles.note}
+      >
+        {isLockedOut ? t('pinPad.tooManyAttempts') : errorText}
+      </AppText>
+      {isShortLandscape && links}
+    </>
+  );
+
+  const controls = (
+    <>
+      <Keypad
+        isDisabled={isLockedOut}
+        onDigit={appendDigit}
+        onDelete={() => setPin(digits => digits.slice(0, -1))}
+        onConfirm={submit.run}
+      />
+      {!isShortLandscape && links}
+    </>
+  );
+
+  return <PromptPage message={message} controls={controls} />;
+}
+
+const styles = StyleSheet.create({
+  // Reserves a line, so that the keys do not move when an error appears.
+  note: { minHeight: 22 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
+});

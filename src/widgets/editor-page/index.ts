@@ -1,0 +1,2 @@
+export * from './DiscardPrompt';
+export * from './EditorPage';
