@@ -1,0 +1,62 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
+import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
+import { selectDrafts } from '../../entities/kiosk-settings';
+import { useDependencies } from '../../shared/platform';
+import { useAppDispatch, useAppSelector } from '../../shared/state';
+import { ActionButton, Banner, Inset, LoadingMessage, StatusMessage } from '../../shared/ui';
+import { EditorPage } from '../../widgets/editor-page';
+import { applyDraft, buildAppEntries } from './appEntries';
+import { AppList } from './AppList';
+
+const EMPTY_DRAFT = {};
+
+export function AllowedAppsPage(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { clock } = useDependencies();
+  const catalog = useAppSelector(selectAppCatalog);
+  const hasLoadFailed = useAppSelector(state => state.installedApps.hasCatalogFailed);
+  const allowedApps = useAppSelector(selectAllowedApps);
+  const draft = useAppSelector(state => selectDrafts(state).allowedApps ?? EMPTY_DRAFT);
+  const entries = useMemo(
+    () => buildAppEntries(catalog ?? [], allowedApps, i18n.language),
+    [catalog, allowedApps, i18n.language],
+  );
+
+  useEffect(() => {
+    void dispatch(loadAppCatalog());
+  }, [dispatch]);
+
+  const retry = { label: t('common.retry'), onPress: () => void dispatch(loadAppCatalog()) };
+  const placeholder = hasLoadFailed ? (
+    <StatusMessage glyph="caution" title={t('allowedApps.loadFailed')}>
+      <ActionButton variant="secondary" {...retry} />
+    </StatusMessage>
+  ) : (
+    <LoadingMessage label={t('common.loadingApps')} />
+  );
+
+  return (
+    <EditorPage
+      title={t('allowedApps.title')}
+      draftName="allowedApps"
+      changeCount={Object.keys(draft).length}
+      buildSaveActions={() => [
+        setAllowedApps({
+          apps: applyDraft(allowedApps, entries, draft),
+          epochMs: clock.getEpochMs(),
+        }),
+      ]}
+      isScrollable={catalog === null}
+    >
+      {catalog !== null && hasLoadFailed && (
+        <Inset>
+          <Banner title={t('allowedApps.refreshFailed')} action={retry} />
+        </Inset>
+      )}
+      {catalog === null ? placeholder : <AppList entries={entries} draft={draft} />}
+    </EditorPage>
+  );
+}

@@ -1,0 +1,99 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  GlyphButton,
+  Inset,
+  SegmentedControl,
+  StatusMessage,
+  TextField,
+  useWindowLayout,
+} from '../../shared/ui';
+import {
+  APP_FILTERS,
+  filterAppEntries,
+  isAllowedInDraft,
+  searchAppEntries,
+  type AppEntry,
+  type AppFilter,
+} from './appEntries';
+import { AppRow } from './AppRow';
+
+interface Props {
+  entries: AppEntry[];
+  draft: Record<string, boolean>;
+}
+
+export function AppList({ entries, draft }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isTall } = useWindowLayout();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<AppFilter>('all');
+  const deferredQuery = useDeferredValue(query);
+
+  const matches = useMemo(() => searchAppEntries(entries, deferredQuery), [entries, deferredQuery]);
+  const rows = useMemo(() => filterAppEntries(matches, filter, draft), [matches, filter, draft]);
+  const allowedCount = matches.filter(entry => isAllowedInDraft(entry, draft)).length;
+  const counts = {
+    all: matches.length,
+    allowed: allowedCount,
+    blocked: matches.length - allowedCount,
+  };
+
+  const clearButton = (
+    <GlyphButton glyph="close" label={t('allowedApps.clearSearch')} onPress={() => setQuery('')} />
+  );
+  const controls = (
+    <Inset gap={8}>
+      <TextField
+        label={t('allowedApps.search')}
+        inlineGlyph="search"
+        value={query}
+        onChangeText={setQuery}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        trailing={query === '' ? undefined : clearButton}
+      />
+      <SegmentedControl
+        label={t('allowedApps.filter')}
+        values={APP_FILTERS}
+        selectedValue={filter}
+        getLabel={value => t(`allowedApps.filters.${value}`, { appCount: counts[value] })}
+        onSelect={setFilter}
+      />
+    </Inset>
+  );
+
+  const emptyMessage =
+    deferredQuery.trim() === '' ? (
+      <StatusMessage glyph="apps" title={t(`allowedApps.empty.${filter}`)} />
+    ) : (
+      <StatusMessage
+        glyph="noResults"
+        title={t('allowedApps.noResults')}
+        message={t('allowedApps.noResultsMessage')}
+      />
+    );
+
+  // On a short screen the controls scroll away, to leave room for the rows.
+  return (
+    <>
+      {isTall && controls}
+      <FlatList
+        data={rows}
+        extraData={draft}
+        keyExtractor={entry => entry.packageName}
+        renderItem={({ item }) => <AppRow entry={item} isAllowed={isAllowedInDraft(item, draft)} />}
+        ListHeaderComponent={isTall ? null : controls}
+        ListEmptyComponent={emptyMessage}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

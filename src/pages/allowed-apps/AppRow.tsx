@@ -1,0 +1,49 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectAllowances } from '../../entities/allowed-app';
+import { selectFeatures } from '../../entities/device-feature';
+import { AppIcon } from '../../entities/installed-app';
+import { toggleDraftEntry } from '../../entities/kiosk-settings';
+import { useAppDispatch, useAppSelector } from '../../shared/state';
+import { Tag, ToggleRow } from '../../shared/ui';
+import type { AppEntry } from './appEntries';
+
+function selectOpensWithoutTile(state: RootState, packageName: string): boolean {
+  return (
+    selectFeatures(state).some(
+      ({ allowed, packages }) => allowed && packages.includes(packageName),
+    ) ||
+    selectAllowances(state).some(row => row.packageName === packageName && row.className === null)
+  );
+}
+
+interface Props {
+  entry: AppEntry;
+  isAllowed: boolean;
+}
+
+export const AppRow = memo(function AppRowView({ entry, isAllowed }: Props): ReactElement {
+  const { packageName, label, isMissing } = entry;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const opensWithoutTile = useAppSelector(state => selectOpensWithoutTile(state, packageName));
+  const installedTag = opensWithoutTile && !isAllowed ? t('allowedApps.noTile') : undefined;
+  const tagText = isMissing ? t('allowedApps.missing') : installedTag;
+
+  return (
+    <ToggleRow
+      title={label}
+      detail={packageName}
+      hint={tagText}
+      maxLineCount={2}
+      leading={<AppIcon packageName={packageName} />}
+      tag={tagText && <Tag text={tagText} />}
+      isChecked={isAllowed}
+      onPress={() =>
+        dispatch(
+          toggleDraftEntry({ draftName: 'allowedApps', key: packageName, value: !isAllowed }),
+        )
+      }
+    />
+  );
+});

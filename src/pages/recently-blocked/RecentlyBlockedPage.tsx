@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { logError } from '../../shared/lib';
+import type { PageProps } from '../../shared/navigation';
+import { useDependencies } from '../../shared/platform';
+import { ActionButton, AppText, Inset, LoadingMessage, Page, StatusMessage } from '../../shared/ui';
+import { AllowanceList } from './AllowanceList';
+import { BlockGroupRows } from './BlockGroupRows';
+import { groupBlocks, type BlockGroup } from './groupBlocks';
+
+export function RecentlyBlockedPage({ navigation }: PageProps<'RecentlyBlocked'>): ReactElement {
+  const { t } = useTranslation();
+  const { kioskNative } = useDependencies();
+  const [groups, setGroups] = useState<BlockGroup[] | 'loading' | 'failed'>('loading');
+
+  const loadBlocks = useCallback(() => {
+    kioskNative.getRecentBlocks().then(
+      records => setGroups(groupBlocks(records)),
+      (error: unknown) => {
+        logError('getRecentBlocks', error);
+        setGroups('failed');
+      },
+    );
+  }, [kioskNative]);
+  useEffect(loadBlocks, [loadBlocks]);
+
+  function renderPlaceholder(): ReactElement {
+    if (groups === 'loading') {
+      return <LoadingMessage label={t('common.loadingApps')} />;
+    }
+    if (groups === 'failed') {
+      return (
+        <StatusMessage glyph="caution" title={t('blocked.loadFailed')}>
+          <ActionButton variant="secondary" label={t('common.retry')} onPress={loadBlocks} />
+        </StatusMessage>
+      );
+    }
+    return (
+      <StatusMessage glyph="done" title={t('blocked.empty')} message={t('blocked.emptyMessage')} />
+    );
+  }
+
+  return (
+    <Page title={t('blocked.title')} onBack={navigation.goBack} isScrollable={false}>
+      <FlatList
+        data={Array.isArray(groups) ? groups : []}
+        keyExtractor={group => group.packageName}
+        renderItem={({ item }) => <BlockGroupRows group={item} />}
+        ListHeaderComponent={
+          <Inset>
+            <AppText tone="secondaryText">{t('blocked.intro')}</AppText>
+          </Inset>
+        }
+        ListEmptyComponent={renderPlaceholder()}
+        ListFooterComponent={AllowanceList}
+        initialNumToRender={6}
+        contentContainerStyle={styles.content}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: 16 },
+});

@@ -1,0 +1,108 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { selectDeviceStatus } from '../../entities/device-status';
+import { useFormDraft } from '../../entities/kiosk-settings';
+import { generateRecoveryCode, splitRecoveryCode } from '../../entities/pin';
+import { saveRecoveryCode } from '../../features/save-recovery-code';
+import { tryOperation, useAsyncAction } from '../../shared/lib';
+import { useDependencies } from '../../shared/platform';
+import { useAppDispatch, useAppSelector } from '../../shared/state';
+import { BORDER_WIDTH, CORNER_RADIUS, useColors } from '../../shared/theme';
+import { ActionButton, AppText, Inset, Page, StatusMessage, useToast } from '../../shared/ui';
+import { DiscardPrompt } from '../../widgets/editor-page';
+
+function CodeDisplay({ code }: { code: string }): ReactElement {
+  const colors = useColors();
+  const { deviceName } = useAppSelector(selectDeviceStatus);
+  return (
+    <View style={[styles.frame, { borderColor: colors.foreground }]}>
+      <AppText variant="rowTitle" isCentered>
+        {deviceName}
+      </AppText>
+      <View style={styles.groups}>
+        {splitRecoveryCode(code).map((group, index) => (
+          // Spaces make TalkBack read single digits and not a number in the thousands.
+          <AppText key={index} aria-label={[...group].join(' ')} variant="code">
+            {group}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** The code exists only in this component until the administrator confirms it. */
+export function NewCodePage(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const { kioskNative } = useDependencies();
+  const [code, setCode] = useState<string | null>(null);
+  const [hasFailed, setHasFailed] = useState(false);
+  useFormDraft(code !== null);
+
+  const createCode = useCallback(() => {
+    void tryOperation('generateRecoveryCode', () =>
+      generateRecoveryCode(kioskNative).then(setCode),
+    ).then(isCreated => setHasFailed(!isCreated));
+  }, [kioskNative]);
+  useEffect(createCode, [createCode]);
+
+  const confirm = useAsyncAction(async (confirmedCode: string) => {
+    if (!(await dispatch(saveRecoveryCode(confirmedCode)))) {
+      showToast('error', t('errors.saveFailed'));
+      return;
+    }
+    showToast('success', t('recoveryCode.saved'));
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.pop());
+    }
+  });
+
+  const confirmButton = code !== null && (
+    <ActionButton
+      label={t('recoveryCode.confirm')}
+      onPress={() => confirm.run(code)}
+      isBusy={confirm.isRunning}
+    />
+  );
+
+  return (
+    <Page title={t('recoveryCode.title')} onBack={navigation.goBack} footer={confirmButton}>
+      {hasFailed && (
+        <StatusMessage glyph="caution" title={t('recoveryCode.createFailed')}>
+          <ActionButton variant="secondary" label={t('common.retry')} onPress={createCode} />
+        </StatusMessage>
+      )}
+      {code !== null && (
+        <Inset>
+          <AppText>{t('recoveryCode.instructions')}</AppText>
+          <CodeDisplay code={code} />
+          <AppText tone="secondaryText">{t('recoveryCode.shownOnce')}</AppText>
+        </Inset>
+      )}
+      <DiscardPrompt hasChanges={code !== null} message={t('recoveryCode.discardMessage')} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    gap: 12,
+    padding: 20,
+    borderWidth: BORDER_WIDTH,
+    borderRadius: CORNER_RADIUS,
+    borderStyle: 'dashed',
+  },
+  groups: {
+    maxWidth: 220,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 24,
+  },
+});
