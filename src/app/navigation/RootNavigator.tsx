@@ -1,0 +1,65 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { isSetupComplete, selectDeviceStatus } from '../../entities/device-status';
+import { AutoRelock } from '../../features/lock-kiosk';
+import { tryOperation } from '../../shared/lib';
+import type { RouteParams } from '../../shared/navigation';
+import { useDependencies } from '../../shared/platform';
+import { useAppSelector } from '../../shared/state';
+import { useColors } from '../../shared/theme';
+import { RootStack } from './RootStack';
+import { useBlockRouting } from './useBlockRouting';
+import { useLauncherRouting } from './useLauncherRouting';
+
+/** These show a PIN or a recovery code, so they are hidden from screenshots and Recents. */
+const SECURE_ROUTES = new Set<string | undefined>([
+  'PinPad',
+  'ForgotPin',
+  'ChangePin',
+  'RecoveryCode',
+] satisfies (keyof RouteParams)[]);
+
+function selectNeedsChecklist(state: RootState): boolean {
+  return !state.settings.setupSeen || !isSetupComplete(selectDeviceStatus(state));
+}
+
+export function RootNavigator(): ReactElement {
+  const colors = useColors();
+  const { kioskNative } = useDependencies();
+  const navigation = useNavigationContainerRef<RouteParams>();
+  const needsChecklist = useAppSelector(selectNeedsChecklist);
+  const [isSecure, setIsSecure] = useState(false);
+  useLauncherRouting(navigation);
+  useBlockRouting(navigation);
+
+  useEffect(() => {
+    void tryOperation('setScreenSecure', () => kioskNative.setScreenSecure(isSecure));
+  }, [isSecure, kioskNative]);
+
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colors.isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      // Home is always the first route, so going back from any other ends there.
+      initialState={{ routes: [{ name: 'Home' }, ...(needsChecklist ? [{ name: 'Setup' }] : [])] }}
+      onStateChange={() => setIsSecure(SECURE_ROUTES.has(navigation.getCurrentRoute()?.name))}
+    >
+      <AutoRelock>
+        <RootStack />
+      </AutoRelock>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'react-redux';
+import { selectIsLocked } from '../../entities/kiosk-settings';
+import { selectActivePackageName } from '../../features/launch-app';
+import { tryOperation } from '../../shared/lib';
+import { useDependencies, useKioskEvent } from '../../shared/platform';
+import type { RootNavigation } from './useLauncherRouting';
+
+/** Long enough for a slow phone to start JavaScript after the watcher has brought Home back. */
+const MAX_STARTUP_BLOCK_AGE_MS = 30_000;
+
+/** Shows the block screen for each block, including one made before JavaScript was running. */
+export function useBlockRouting(navigation: RootNavigation): void {
+  const store = useStore<RootState>();
+  const { kioskNative } = useDependencies();
+
+  function showBlock(packageName: string, isStillVisible: boolean): void {
+    const state = store.getState();
+    const routeName = navigation.getCurrentRoute()?.name;
+    if (!selectIsLocked(state) || routeName === 'PinPad' || routeName === 'ForgotPin') {
+      return;
+    }
+    const hostPackageName = selectActivePackageName(state);
+    navigation.navigate('Block', { packageName, hostPackageName, isStillVisible });
+  }
+
+  useKioskEvent('foreground', event => {
+    if (event.isBlocked) {
+      showBlock(event.packageName, event.isStillVisible);
+    }
+  });
+
+  const showStartupBlock = useEffectEvent(async () => {
+    const lastBlock = (await kioskNative.getRecentBlocks()).at(-1);
+    if (lastBlock !== undefined && lastBlock.ageMs < MAX_STARTUP_BLOCK_AGE_MS) {
+      showBlock(lastBlock.packageName, false);
+    }
+  });
+  useEffect(() => {
+    void tryOperation('getRecentBlocks', () => showStartupBlock());
+  }, []);
+}
