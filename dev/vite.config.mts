@@ -6,14 +6,17 @@ const PROJECT_DIRECTORY = path.join(import.meta.dirname, '..');
 const BASE_EXTENSIONS = ['.mjs', '.js', '.ts', '.tsx', '.jsx', '.json'];
 const EXTENSIONS = [...BASE_EXTENSIONS.map(extension => `.web${extension}`), ...BASE_EXTENSIONS];
 
-/** Runs the worklets Babel plugin, as Metro does, on the app and on react-native-sortables. */
+/** Runs the worklets Babel plugin, as Metro does, on the app and on react-native-reorderable-list. */
 function createWorkletsPlugin(): Plugin {
   return {
     name: 'worklets',
     enforce: 'pre',
     transform: {
       filter: {
-        id: [/^(?!.*node_modules).*\.tsx?$/, /node_modules\/react-native-sortables\/.*\.js$/],
+        id: [
+          /^(?!.*node_modules).*\.tsx?$/,
+          /node_modules\/react-native-reorderable-list\/.*\.js$/,
+        ],
         code: /worklet|react-native-reanimated|react-native-gesture-handler/,
       },
       async handler(code, filename) {

@@ -35,7 +35,7 @@ export const AppRow = memo(function AppRowView({ entry, isAllowed }: Props): Rea
       title={label}
       detail={packageName}
       hint={tagText}
-      maxLineCount={2}
+      isTruncated
       leading={<AppIcon packageName={packageName} />}
       tag={tagText && <Tag text={tagText} />}
       isChecked={isAllowed}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useItemContext } from 'react-native-sortables';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useIsActive, useReorderableDrag } from 'react-native-reorderable-list';
 import type { AppReference } from '../../entities/allowed-app';
 import { AppIcon } from '../../entities/installed-app';
 import { BORDER_WIDTH, CORNER_RADIUS, useColors } from '../../shared/theme';
 import { AppText, Glyph, ListRow, ShadowPlate } from '../../shared/ui';
+
+const HOLD_DELAY_MS = 250;
 
 interface Props {
   app: AppReference;
@@ -18,8 +19,8 @@ interface Props {
 export function ArrangeRow({ app, index, rowCount, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const { activationAnimationProgress } = useItemContext();
-  const liftStyle = useAnimatedStyle(() => ({ opacity: activationAnimationProgress.get() }));
+  const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const frameColors = { backgroundColor: colors.background, borderColor: colors.foreground };
   const actions = [
     ...(index > 0 ? [{ name: 'moveUp', label: t('arrange.moveUp') }] : []),
@@ -27,8 +28,9 @@ export function ArrangeRow({ app, index, rowCount, onMove }: Props): ReactElemen
   ];
 
   return (
-    <View
-      accessible
+    <Pressable
+      delayLongPress={HOLD_DELAY_MS}
+      onLongPress={startDrag}
       role="listitem"
       aria-label={t('arrange.rowLabel', { label: app.label, position: index + 1, rowCount })}
       accessibilityActions={actions}
@@ -36,13 +38,15 @@ export function ArrangeRow({ app, index, rowCount, onMove }: Props): ReactElemen
         onMove(nativeEvent.actionName === 'moveUp' ? index - 1 : index + 1)
       }
     >
-      <Animated.View style={[styles.lift, liftStyle]}>
-        <ShadowPlate color={colors.foreground} />
-        <View style={[styles.frame, frameColors]} />
-      </Animated.View>
+      {isDragged && (
+        <View style={styles.lift}>
+          <ShadowPlate color={colors.foreground} />
+          <View style={[styles.frame, frameColors]} />
+        </View>
+      )}
       <ListRow
         title={app.label}
-        maxLineCount={1}
+        isTruncated
         leading={
           <>
             <AppText tone="secondaryText" style={styles.position}>
@@ -53,7 +57,7 @@ export function ArrangeRow({ app, index, rowCount, onMove }: Props): ReactElemen
         }
         trailing={<Glyph name="dragHandle" />}
       />
-    </View>
+    </Pressable>
   );
 }
 

@@ -13,9 +13,3 @@ export function reorderApps(apps: AppReference[], packageNames: string[]): AppRe
     movedNames.has(app.packageName) ? (movedApps[movedIndex++] ?? app) : app,
   );
 }
-
-export function moveItem<Item>(items: Item[], fromIndex: number, toIndex: number): Item[] {
-  const result = [...items];
-  result.splice(toIndex, 0, ...result.splice(fromIndex, 1));
-  return result;
-}

@@ -42,7 +42,7 @@ function describePreferences(
 /** Shows the package name too, because a file's labels are not checked against the device. */
 function describeEntry(t: TFunction, entry: AppReference | Allowance): RowContentProps {
   const scope = 'className' in entry ? `\n${getAllowanceScope(t, entry.className)}` : '';
-  return { title: entry.label, detail: entry.packageName + scope, maxLineCount: 4 };
+  return { title: entry.label, detail: entry.packageName + scope };
 }
 
 export function buildChangeSections(t: TFunction, review: ConfigReview): ChangeSection[] {

@@ -9,8 +9,8 @@ export interface RowContentProps {
   title: string;
   detail?: string;
   detailTone?: Tone;
-  /** Limits `title` and `detail` to this many lines each, for text that apps supply. */
-  maxLineCount?: number;
+  /** Limits `title` to two lines and `detail` to one, for the names that apps supply. */
+  isTruncated?: boolean;
   glyph?: GlyphName;
   leading?: ReactNode;
   tag?: ReactNode;
@@ -21,7 +21,7 @@ function RowContent({
   title,
   detail,
   detailTone = 'secondaryText',
-  maxLineCount,
+  isTruncated = false,
   glyph,
   leading,
   tag,
@@ -32,13 +32,18 @@ function RowContent({
       {glyph ? <Glyph name={glyph} size={28} /> : leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={maxLineCount}>
+          <AppText variant="rowTitle" numberOfLines={isTruncated ? 2 : undefined}>
             {title}
           </AppText>
           {tag}
         </View>
         {detail ? (
-          <AppText variant="detail" tone={detailTone} numberOfLines={maxLineCount}>
+          <AppText
+            variant="detail"
+            tone={detailTone}
+            numberOfLines={isTruncated ? 1 : undefined}
+            ellipsizeMode="middle"
+          >
             {detail}
           </AppText>
         ) : null}
