@@ -33,7 +33,8 @@ export function createColors(palette: Palette): Colors {
   const { background, foreground, isDark } = palette;
   return {
     ...palette,
-    secondaryText: blendColors(foreground, background, 0.7),
+    // At 70% the default light theme falls just short of 4.5:1 on `surface`.
+    secondaryText: blendColors(foreground, background, 0.72),
     surface: blendColors(foreground, background, 0.12),
     pressedSurface: blendColors(foreground, background, 0.06),
     softShadow: blendColors(foreground, background, 0.4),
