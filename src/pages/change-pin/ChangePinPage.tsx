@@ -19,7 +19,7 @@ import {
 import { useAsyncAction } from '../../shared/lib';
 import type { PageProps } from '../../shared/navigation';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
-import { ActionButton, AppText, ErrorText, Inset, Page, useToast } from '../../shared/ui';
+import { ActionButton, AppText, Dialog, Inset, Page, useToast } from '../../shared/ui';
 import { DiscardPrompt } from '../../widgets/editor-page';
 
 export function ChangePinPage({ navigation }: PageProps<'ChangePin'>): ReactElement {
@@ -82,15 +82,12 @@ export function ChangePinPage({ navigation }: PageProps<'ChangePin'>): ReactElem
   }
 
   const footer = (
-    <>
-      {writeFailure && <ErrorText text={t(`changePin.failures.${writeFailure}`)} />}
-      <ActionButton
-        label={t('common.save')}
-        onPress={save.run}
-        isBusy={save.isRunning}
-        isDisabled={lockoutSeconds > 0}
-      />
-    </>
+    <ActionButton
+      label={t('common.save')}
+      onPress={save.run}
+      isBusy={save.isRunning}
+      isDisabled={lockoutSeconds > 0}
+    />
   );
 
   return (
@@ -130,6 +127,14 @@ export function ChangePinPage({ navigation }: PageProps<'ChangePin'>): ReactElem
           onSubmitEditing={() => save.run()}
         />
       </Inset>
+      {writeFailure && (
+        <Dialog
+          title={t('failure.render.title')}
+          message={t(`changePin.failures.${writeFailure}`)}
+          dismissLabel={t('common.close')}
+          onDismiss={() => setWriteFailure(null)}
+        />
+      )}
       <DiscardPrompt hasChanges={hasInput} />
     </Page>
   );

@@ -16,7 +16,6 @@ import {
   ActionButton,
   AppText,
   Banner,
-  CheckMark,
   CommandText,
   Inset,
   ListRow,
@@ -99,7 +98,7 @@ export function DeviceOwnerPage({ navigation }: PageProps<'DeviceOwner'>): React
     <Page title={t('owner.title')} onBack={navigation.goBack}>
       <ListRow
         title={isActive ? t('owner.active') : t('owner.inactive')}
-        leading={<CheckMark isChecked={isActive} />}
+        glyph={isActive ? 'done' : 'crown'}
       />
       <Inset>
         <AppText tone="secondaryText">{t('owner.benefit')}</AppText>

@@ -50,6 +50,8 @@ export function HomePage(): ReactElement {
           )}
           ListHeaderComponent={HomeHeader}
           ListEmptyComponent={placeholder}
+          // When the rows fill the screen exactly, nothing else shows that more tiles follow.
+          persistentScrollbar
           contentContainerStyle={styles.content}
         />
         <HomeButtons isColumn={isShortLandscape} />

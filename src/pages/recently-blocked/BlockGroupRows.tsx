@@ -102,7 +102,7 @@ export function BlockGroupRows({ group }: { group: BlockGroup }): ReactElement {
 
 const styles = StyleSheet.create({
   // Lines up with the app's label, after its icon.
-  options: { gap: 4, paddingLeft: SIDE_MARGIN + 52, paddingRight: SIDE_MARGIN, paddingBottom: 12 },
+  options: { gap: 8, paddingLeft: SIDE_MARGIN + 52, paddingRight: SIDE_MARGIN, paddingBottom: 12 },
   allowRow: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 8 },
   allowText: { flex: 1 },
 });

@@ -15,5 +15,5 @@ export function CommandText({ command }: { command: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: 12, borderRadius: CORNER_RADIUS },
+  frame: { marginVertical: 4, padding: 12, borderRadius: CORNER_RADIUS },
 });

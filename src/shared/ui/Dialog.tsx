@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BORDER_WIDTH, CORNER_RADIUS, SHORT_SPRING, SIDE_MARGIN, useColors } from '../theme';
 import { AppText } from './AppText';
 import { ShadowPlate } from './ShadowPlate';
+import { Stack } from './Stack';
 import { TextButton } from './TextButton';
 
 interface Props {
@@ -45,12 +46,17 @@ export function Dialog({ title, message, children, onDismiss, dismissLabel }: Pr
           <Animated.View style={[styles.frame, entryStyle]}>
             <ShadowPlate color={colors.foreground} />
             <View style={[styles.panel, panelColors]}>
-              <AppText role="heading" variant="heading">
-                {title}
-              </AppText>
-              {message ? <AppText tone="secondaryText">{message}</AppText> : null}
+              <Stack gap={8}>
+                {' '}
+                <AppText role="heading" variant="heading">
+                  {title}
+                </AppText>
+                {message ? <AppText tone="secondaryText">{message}</AppText> : null}
+              </Stack>
               {children}
-              <TextButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
+              <View style={styles.dismiss}>
+                <TextButton label={dismissLabel ?? t('common.cancel')} onPress={onDismiss} />
+              </View>
             </View>
           </Animated.View>
         </ScrollView>
@@ -67,11 +73,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SIDE_MARGIN,
   },
+  dismiss: { marginTop: -8, marginBottom: -12 },
   frame: { width: '100%', maxWidth: 400 },
   panel: {
-    gap: 12,
+    gap: 16,
     padding: SIDE_MARGIN,
-    paddingBottom: 8,
     borderWidth: BORDER_WIDTH,
     borderRadius: CORNER_RADIUS,
   },
