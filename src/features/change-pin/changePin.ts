@@ -18,7 +18,8 @@ import type { AppThunk } from '../../shared/state';
 
 /**
  * - `keychainRefused`, `saveFailed`: the previous PIN is still in force.
- * - `unconfirmed`: exactly one of the two is in force, and the keychain does not say which.
+ * - `unconfirmed`: exactly one of the two is in force, and the keychain does not say which. After
+ *   `resetPin` it can be neither, and the recovery code is still valid.
  */
 export type PinWriteFailure = 'keychainRefused' | 'saveFailed' | 'unconfirmed';
 type PinWriteStatus = 'changed' | PinWriteFailure;
@@ -34,6 +35,10 @@ function createResult(status: PinWriteStatus): PinChangeResult {
 /** The state file commits this change: until `isDefaultPin` is saved, the keychain is ignored. */
 function replaceDefaultPin(record: SecretHash): AppThunk<PinWriteStatus> {
   return async (_dispatch, _getState, services) => {
+    // A file that is behind the state in memory would let the keychain write commit by itself.
+    if (!(await services.saveAdminActions([setIsDefaultPin(true)]))) {
+      return 'saveFailed';
+    }
     const isWritten = await writePinRecord(services.pinStorage, record);
     if (isWritten && (await services.saveAdminActions([setIsDefaultPin(false)]))) {
       return 'changed';
@@ -59,7 +64,19 @@ async function replacePrivatePin(
   return isPreviousInForce ? 'keychainRefused' : 'unconfirmed';
 }
 
-function writeNewPin(newPin: string): AppThunk<PinWriteStatus> {
+/** A damaged Keystore key refuses every write until it is deleted. */
+async function recreatePinRecord(
+  pinStorage: PinStorage,
+  record: SecretHash,
+): Promise<PinWriteStatus> {
+  await tryOperation('clearPinRecord', () => pinStorage.clear());
+  return (await writePinRecord(pinStorage, record)) ? 'changed' : 'unconfirmed';
+}
+
+function writeNewPin(
+  newPin: string,
+  { canRecreateRecord }: { canRecreateRecord: boolean },
+): AppThunk<PinWriteStatus> {
   return async (dispatch, getState, { kioskNative, pinStorage }) => {
     let record: SecretHash;
     try {
@@ -68,9 +85,13 @@ function writeNewPin(newPin: string): AppThunk<PinWriteStatus> {
       logError('createSecretHash', error);
       return 'keychainRefused';
     }
-    return selectIsDefaultPin(getState())
-      ? dispatch(replaceDefaultPin(record))
-      : replacePrivatePin(pinStorage, record);
+    if (selectIsDefaultPin(getState())) {
+      return dispatch(replaceDefaultPin(record));
+    }
+    const status = await replacePrivatePin(pinStorage, record);
+    return status === 'unconfirmed' && canRecreateRecord
+      ? recreatePinRecord(pinStorage, record)
+      : status;
   };
 }
 
@@ -83,24 +104,19 @@ export function changePin(currentPin: string, newPin: string): AppThunk<PinChang
       }
       const verification = await dispatch(verifyPin(currentPin));
       return verification.status === 'correct'
-        ? createResult(await dispatch(writeNewPin(newPin)))
+        ? createResult(await dispatch(writeNewPin(newPin, { canRecreateRecord: false })))
         : verification;
     });
 }
 
 /** Sets a new PIN after an unlock with the recovery code, which stays valid until this succeeds. */
 export function resetPin(newPin: string): AppThunk<PinChangeResult> {
-  return (dispatch, getState, { enqueuePinTask, pinStorage, applyActions }) =>
+  return (dispatch, getState, { enqueuePinTask, applyActions }) =>
     enqueuePinTask(async () => {
       if (!selectCanResetPin(getState())) {
         return createResult('saveFailed');
       }
-      let status = await dispatch(writeNewPin(newPin));
-      if (status === 'unconfirmed') {
-        // A damaged Keystore key refuses every write until it is deleted.
-        await tryOperation('clearPinRecord', () => pinStorage.clear());
-        status = await dispatch(writeNewPin(newPin));
-      }
+      const status = await dispatch(writeNewPin(newPin, { canRecreateRecord: true }));
       if (status === 'changed') {
         // The code may have been read out to the person holding the device.
         await applyActions([setRecoveryCode(null), setCanResetPin(false)]);
