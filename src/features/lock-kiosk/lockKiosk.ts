@@ -1,6 +1,11 @@
 import { isOwnerModeActive, selectDeviceStatus } from '../../entities/device-status';
 import { markLocked, selectIsLocked, selectRelockTimeoutMs } from '../../entities/kiosk-settings';
-import { readPinRecord, selectHasRecoveryCode, selectIsDefaultPin } from '../../entities/pin';
+import {
+  readPinRecord,
+  selectHasRecoveryCode,
+  selectIsDefaultPin,
+  storeDefaultPinRecord,
+} from '../../entities/pin';
 import type { AppThunk } from '../../shared/state';
 
 export type LockRequirement = 'privatePin' | 'recoveryCode';
@@ -19,8 +24,8 @@ export function selectMissingLockRequirement(state: RootState): LockRequirement 
 export type LockResult = 'locked' | 'saveFailed' | 'pinUnreadable' | 'requirementMissing';
 
 export function lockKiosk(): AppThunk<LockResult> {
-  return (_dispatch, getState, { enqueuePinTask, pinStorage, saveAdminActions }) =>
-    enqueuePinTask(async () => {
+  return (_dispatch, getState, services) =>
+    services.enqueuePinTask(async () => {
       const state = getState();
       if (selectIsLocked(state)) {
         return 'locked';
@@ -28,11 +33,16 @@ export function lockKiosk(): AppThunk<LockResult> {
       if (selectMissingLockRequirement(state) !== null) {
         return 'requirementMissing';
       }
-      const dependsOnKeychain = !selectIsDefaultPin(state) && !selectHasRecoveryCode(state);
-      if (dependsOnKeychain && (await readPinRecord(pinStorage)).status !== 'found') {
+      if (selectIsDefaultPin(state)) {
+        // Retries the write of the start-up, or of a PIN change's rollback, in case it failed.
+        await storeDefaultPinRecord(services);
+      } else if (
+        !selectHasRecoveryCode(state) &&
+        (await readPinRecord(services.pinStorage)).status !== 'found'
+      ) {
         return 'pinUnreadable';
       }
-      return (await saveAdminActions([markLocked()])) ? 'locked' : 'saveFailed';
+      return (await services.saveAdminActions([markLocked()])) ? 'locked' : 'saveFailed';
     });
 }
 
