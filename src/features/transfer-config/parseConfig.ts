@@ -5,7 +5,7 @@ import { removeDuplicates } from '../../shared/lib';
 import {
   CONFIG_FORMAT,
   CONFIG_VERSION,
-  configSchema,
+  createConfigSchema,
   MAX_CONFIG_APPS,
   type KioskConfig,
 } from './configSchema';
@@ -33,6 +33,10 @@ export interface ConfigError {
 export type ConfigParseResult = { config: KioskConfig } | { error: ConfigError };
 
 const MAX_QUOTED_LENGTH = 80;
+
+/** A curly double quote where JSON opens a string, and where it closes one. */
+const OPENING_CURLY_QUOTE = /([{[,:]\s*)[“”„]/g;
+const CLOSING_CURLY_QUOTE = /[“”](?=\s*[:,}\]])/g;
 
 const headerSchema = v.looseObject({ format: v.literal(CONFIG_FORMAT) });
 
@@ -78,7 +82,7 @@ function fillLabel<Entry extends { packageName: string; label: string }>(entry: 
   return { ...entry, label: entry.label || entry.packageName };
 }
 
-function validateConfig(document: unknown): ConfigParseResult {
+function validateConfig(document: unknown, deviceSettingsPackages: string[]): ConfigParseResult {
   if (!v.is(headerSchema, document)) {
     return { error: { cause: 'notConfig' } };
   }
@@ -89,7 +93,8 @@ function validateConfig(document: unknown): ConfigParseResult {
   if (appCount > MAX_CONFIG_APPS) {
     return { error: { cause: 'tooManyApps', details: { appCount, limit: MAX_CONFIG_APPS } } };
   }
-  const result = v.safeParse(configSchema, document, { abortEarly: true });
+  const schema = createConfigSchema(deviceSettingsPackages);
+  const result = v.safeParse(schema, document, { abortEarly: true });
   if (!result.success) {
     return { error: describeIssue(result.issues[0]) };
   }
@@ -104,7 +109,22 @@ function validateConfig(document: unknown): ConfigParseResult {
 }
 
 /** JSON5 accepts what editors leave behind: a byte order mark, no-break spaces, trailing commas. */
-export function parseConfig(text: string): ConfigParseResult {
+function parseDocument(text: string): { document: unknown } | { error: ConfigError } {
+  try {
+    return { document: JSON5.parse<unknown>(text) };
+  } catch (error) {
+    const { lineNumber, columnNumber } = error as { lineNumber: number; columnNumber: number };
+    return { error: { cause: 'syntax', details: { line: lineNumber, column: columnNumber } } };
+  }
+}
+
+/** Restores the quotes that a chat app or a keyboard has curled. Keeps every line and column. */
+function straightenQuotes(text: string): string {
+  return text.replace(OPENING_CURLY_QUOTE, '$1"').replace(CLOSING_CURLY_QUOTE, '"');
+}
+
+/** `deviceSettingsPackages` provide this device's settings feature, so the file cannot list them. */
+export function parseConfig(text: string, deviceSettingsPackages: string[]): ConfigParseResult {
   if (text.trim() === '') {
     return { error: { cause: 'empty' } };
   }
@@ -115,12 +135,8 @@ export function parseConfig(text: string): ConfigParseResult {
   if (!text.includes('{')) {
     return { error: { cause: 'notConfig' } };
   }
-  let document: unknown;
-  try {
-    document = JSON5.parse(text);
-  } catch (error) {
-    const { lineNumber, columnNumber } = error as { lineNumber: number; columnNumber: number };
-    return { error: { cause: 'syntax', details: { line: lineNumber, column: columnNumber } } };
-  }
-  return validateConfig(document);
+  const parsed = parseDocument(text);
+  // The text as written goes first, because a label may contain curly quotes.
+  const repaired = 'error' in parsed ? parseDocument(straightenQuotes(text)) : parsed;
+  return 'error' in repaired ? repaired : validateConfig(repaired.document, deviceSettingsPackages);
 }

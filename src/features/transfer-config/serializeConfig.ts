@@ -5,6 +5,12 @@ import { CONFIG_FORMAT, CONFIG_VERSION, type KioskConfig } from './configSchema'
 
 export const CONFIG_FILE_NAME = 'pinfold-config.json';
 
+/**
+ * Import takes a literal U+FFFD for a wrong encoding, and can take a curly quote for the end of a
+ * string. Editors turn U+2028 and U+2029 into line breaks.
+ */
+const ESCAPED_CHARACTERS = /[\uFFFD\u2028\u2029“”„]/g;
+
 /** Leaves out the features' packages, which each device resolves for itself. */
 export function buildConfig(state: RootState): KioskConfig {
   return {
@@ -20,6 +26,9 @@ export function buildConfig(state: RootState): KioskConfig {
 }
 
 export function serializeConfig(config: KioskConfig): string {
-  // Import treats a literal U+FFFD as a wrong encoding, so a label that has one is escaped.
-  return `${JSON.stringify(config, null, 2).replaceAll('\uFFFD', '\\ufffd')}\n`;
+  const json = JSON.stringify(config, null, 2).replace(
+    ESCAPED_CHARACTERS,
+    character => `\\u${character.charCodeAt(0).toString(16)}`,
+  );
+  return `${json}\n`;
 }

@@ -1,5 +1,5 @@
 import { setAllowances, setAllowedApps } from '../../entities/allowed-app';
-import { setFeaturesAllowed } from '../../entities/device-feature';
+import { resolveDevicePackages, setFeaturesAllowed } from '../../entities/device-feature';
 import { clearDraft, updatePreferences } from '../../entities/kiosk-settings';
 import { logError } from '../../shared/lib';
 import type { AppThunk } from '../../shared/state';
@@ -57,7 +57,9 @@ export function pickConfig(): AppThunk<ConfigPick> {
       if (document.status === 'tooLarge') {
         return { error: { cause: 'tooLarge' } };
       }
-      const parsed = parseConfig(document.text);
+      const { features } = await resolveDevicePackages(kioskNative);
+      const settingsPackages = features.settings.map(app => app.packageName);
+      const parsed = parseConfig(document.text, settingsPackages);
       return 'error' in parsed ? parsed : { review: await dispatch(reviewConfig(parsed.config)) };
     } catch (error) {
       logError('pickConfig', error);
