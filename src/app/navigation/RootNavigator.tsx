@@ -5,23 +5,16 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { isSetupComplete, selectDeviceStatus } from '../../entities/device-status';
-import { AutoRelock } from '../../features/lock-kiosk';
+import { AutoRelock, selectCanRelockAskForPin } from '../../features/lock-kiosk';
 import { tryOperation } from '../../shared/lib';
 import type { RouteParams } from '../../shared/navigation';
 import { useDependencies } from '../../shared/platform';
 import { useAppSelector } from '../../shared/state';
 import { useColors } from '../../shared/theme';
 import { RootStack } from './RootStack';
+import { isSecureRoute } from './secureRoutes';
 import { useBlockRouting } from './useBlockRouting';
 import { useLauncherRouting } from './useLauncherRouting';
-
-/** These show a PIN or a recovery code, so they are hidden from screenshots and Recents. */
-const SECURE_ROUTES = new Set<string | undefined>([
-  'PinPad',
-  'ForgotPin',
-  'ChangePin',
-  'RecoveryCode',
-] satisfies (keyof RouteParams)[]);
 
 function selectNeedsChecklist(state: RootState): boolean {
   return !state.settings.setupSeen || !isSetupComplete(selectDeviceStatus(state));
@@ -32,7 +25,9 @@ export function RootNavigator(): ReactElement {
   const { kioskNative } = useDependencies();
   const navigation = useNavigationContainerRef<RouteParams>();
   const needsChecklist = useAppSelector(selectNeedsChecklist);
-  const [isSecure, setIsSecure] = useState(false);
+  const [isOnSecureRoute, setIsOnSecureRoute] = useState(false);
+  // A dialog copies the window's secure flag when it opens, so the flag is set beforehand.
+  const isSecure = useAppSelector(selectCanRelockAskForPin) || isOnSecureRoute;
   useLauncherRouting(navigation);
   useBlockRouting(navigation);
 
@@ -55,7 +50,7 @@ export function RootNavigator(): ReactElement {
       theme={theme}
       // Home is always the first route, so going back from any other ends there.
       initialState={{ routes: [{ name: 'Home' }, ...(needsChecklist ? [{ name: 'Setup' }] : [])] }}
-      onStateChange={() => setIsSecure(SECURE_ROUTES.has(navigation.getCurrentRoute()?.name))}
+      onStateChange={() => setIsOnSecureRoute(isSecureRoute(navigation.getCurrentRoute()?.name))}
     >
       <AutoRelock>
         <RootStack />

@@ -10,6 +10,7 @@ import { selectIsLocked } from '../../entities/kiosk-settings';
 import type { RouteParams } from '../../shared/navigation';
 import { useKioskEvent } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
+import { isSecureRoute } from './secureRoutes';
 
 export type RootNavigation = NavigationContainerRef<RouteParams>;
 
@@ -17,6 +18,14 @@ function returnToHome(navigation: RootNavigation): void {
   if (navigation.isReady() && navigation.getCurrentRoute()?.name !== 'Home') {
     navigation.dispatch(StackActions.popToTop());
   }
+}
+
+function canOpenChecklist(navigation: RootNavigation): boolean {
+  return (
+    navigation.isReady() &&
+    !isSecureRoute(navigation.getCurrentRoute()?.name) &&
+    !navigation.getRootState()?.routes.some(({ name }) => name === 'Setup')
+  );
 }
 
 /** Routes for the Home button, the app icon and a change to LOCKED. */
@@ -29,16 +38,22 @@ export function useLauncherRouting(navigation: RootNavigation): void {
   async function showChecklistIfNeeded(): Promise<void> {
     await dispatch(refreshDeviceStatus());
     const isComplete = isSetupComplete(selectDeviceStatus(store.getState()));
-    if (!isComplete && navigation.getCurrentRoute()?.name === 'Home') {
+    if (!isComplete && canOpenChecklist(navigation)) {
       navigation.navigate('Setup');
     }
   }
 
+  /** Android sends a Home intent to a newly chosen home app, before the status is read again. */
+  function isHomeRoleJustGranted(): boolean {
+    const { isDefaultHome } = selectDeviceStatus(store.getState());
+    return !isDefaultHome && navigation.getCurrentRoute()?.name === 'Setup';
+  }
+
   useKioskEvent('homeRequested', ({ source }) => {
-    if (source === 'homeButton') {
-      returnToHome(navigation);
-    } else {
+    if (source === 'appIcon') {
       void showChecklistIfNeeded();
+    } else if (!isHomeRoleJustGranted()) {
+      returnToHome(navigation);
     }
   });
 

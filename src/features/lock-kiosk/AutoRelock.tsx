@@ -7,6 +7,11 @@ import { relockKiosk } from './lockKiosk';
 import { RelockCountdown } from './RelockCountdown';
 import { useIdleTimeout } from './useIdleTimeout';
 
+/** True while an expired timeout would show the countdown, which can ask for the PIN. */
+export function selectCanRelockAskForPin(state: RootState): boolean {
+  return selectRelockTimeoutMs(state) !== null && Object.keys(selectDrafts(state)).length > 0;
+}
+
 /** Locks the kiosk after the chosen time without activity in `children`. */
 export function AutoRelock({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
