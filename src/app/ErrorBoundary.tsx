@@ -2,11 +2,16 @@ import { Component, type ReactNode } from 'react';
 import { FailurePage } from '../pages/failure';
 import { logError } from '../shared/lib';
 
+interface Props {
+  onError: () => void;
+  children: ReactNode;
+}
+
 interface State {
   hasFailed: boolean;
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
+export class ErrorBoundary extends Component<Props, State> {
   override state: State = { hasFailed: false };
 
   static getDerivedStateFromError(): State {
@@ -15,6 +20,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
 
   override componentDidCatch(error: Error): void {
     logError('render', error);
+    this.props.onError();
   }
 
   override render(): ReactNode {

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { relockKiosk } from '../features/lock-kiosk';
 import { FailurePage } from '../pages/failure';
 import { tryOperation } from '../shared/lib';
 import { useDependencies } from '../shared/platform';
@@ -27,8 +28,9 @@ export function Startup({ store }: { store: AppStore }): ReactElement | null {
   if (phase === 'failed') {
     return <FailurePage cause="startup" onRetry={() => setPhase('loading')} />;
   }
+  // An error unmounts the timer of automatic relock, so a pending relock happens at once.
   return (
-    <ErrorBoundary>
+    <ErrorBoundary onError={() => void store.dispatch(relockKiosk())}>
       <RootNavigator />
     </ErrorBoundary>
   );
