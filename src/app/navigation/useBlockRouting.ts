@@ -16,11 +16,14 @@ export function useBlockRouting(navigation: RootNavigation): void {
 
   function showBlock(packageName: string, isStillVisible: boolean): void {
     const state = store.getState();
-    const routeName = navigation.getCurrentRoute()?.name;
-    if (!selectIsLocked(state) || routeName === 'PinPad' || routeName === 'ForgotPin') {
+    const route = navigation.getCurrentRoute();
+    if (!selectIsLocked(state) || route?.name === 'PinPad' || route?.name === 'ForgotPin') {
       return;
     }
-    const hostPackageName = selectActivePackageName(state);
+    // An app can resume a second activity after the return to Home has cleared the active app.
+    const isRepeat = route?.name === 'Block' && route.params.packageName === packageName;
+    const hostPackageName =
+      selectActivePackageName(state) ?? (isRepeat ? route.params.hostPackageName : null);
     navigation.navigate('Block', { packageName, hostPackageName, isStillVisible });
   }
 

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { selectAllowedPackageNames } from '../../entities/allowed-app';
+import { markLocked } from '../../entities/kiosk-settings';
 import { tryOperation } from '../../shared/lib';
 import { OWN_PACKAGE_NAME, type ForegroundEvent } from '../../shared/platform';
 import type { AppThunk, SyncThunk } from '../../shared/state';
@@ -16,6 +17,8 @@ export const activeAppSlice = createSlice({
       activeApp.packageName = action.payload;
     },
   },
+  // While UNLOCKED no foreground event reports that the user has left the app.
+  extraReducers: builder => builder.addCase(markLocked, () => ({ packageName: null })),
 });
 
 const { setActiveApp } = activeAppSlice.actions;
