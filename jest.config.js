@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native',
@@ -18,4 +20,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
+  // Jest's default leaves one core free, which doubles the duration on a 2-core machine.
+  maxWorkers: Math.max(availableParallelism() - 1, 2),
 };
