@@ -16,6 +16,12 @@ export const MAX_CONFIG_APPS = 2000;
 /** Shown only for an app that is not installed, so a person editing the file can leave it out. */
 const labelSchema = v.optional(v.string(), '');
 
+/** One trimmed line, as the Appearance screen saves it. */
+const homeTitleSchema = v.pipe(
+  preferencesSchema.entries.homeTitle,
+  v.transform(title => title.replace(/[\r\n]+/g, ' ').trim()),
+);
+
 export interface KioskConfig {
   format: typeof CONFIG_FORMAT;
   version: typeof CONFIG_VERSION;
@@ -49,6 +55,6 @@ export function createConfigSchema(
       }),
     ),
     features: v.strictObject(v.entriesFromList(FEATURE_IDS, v.boolean())),
-    preferences: v.strictObject(preferencesSchema.entries),
+    preferences: v.strictObject({ ...preferencesSchema.entries, homeTitle: homeTitleSchema }),
   });
 }

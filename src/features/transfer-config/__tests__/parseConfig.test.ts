@@ -37,6 +37,7 @@ describe('a file from an editor or a chat app', () => {
     ['curly quotes around one value', FIXTURE_TEXT.replace('"large"', '“large”')],
     ['a trailing comma', FIXTURE_TEXT.replace('"settings": true', '"settings": true,')],
     ['a space after a package name', FIXTURE_TEXT.replace('.notes"', '.notes "')],
+    ['line breaks in the title', FIXTURE_TEXT.replace(' Kisumu', '\\r\\nKisumu\\n')],
     ['an app listed twice', replaceField(FIXTURE_TEXT, 'apps.3', FIXTURE.apps[0])],
   ])('imports with %s like the clean one', (_name, text) => {
     expect(parseText(text)).toEqual({ config: FIXTURE });

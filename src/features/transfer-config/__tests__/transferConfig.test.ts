@@ -76,7 +76,9 @@ describe('export', () => {
       showLabels: fc.boolean(),
       tileSize: fc.constantFrom(...TILE_SIZES),
       theme: fc.constantFrom(...THEME_IDS),
-      homeTitle: fc.string({ unit: textUnit, maxLength: 20 }),
+      homeTitle: fc
+        .string({ unit: textUnit, maxLength: 20 })
+        .map(title => title.replace(/[\r\n]/g, '').trim()),
       language: fc.constantFrom(...LANGUAGE_PREFERENCES),
       autoRelockMinutes: fc.constantFrom(...AUTO_RELOCK_MINUTES),
       showWifiButton: fc.boolean(),
