@@ -1,4 +1,5 @@
-import './pluralRulesPolyfill';
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import en from './locales/en.json';
 import es from './locales/es.json';
