@@ -51,14 +51,11 @@ export function BlockPage({ navigation, route }: PageProps<'Block'>): ReactEleme
         variant="secondary"
         onPress={() => navigation.navigate('PinPad')}
       />
-      <View>
-        {hostPackageName !== null && <RestartAppButton packageName={hostPackageName} />}
-        <EmergencyCallButton />
-      </View>
+      {hostPackageName !== null && <RestartAppButton packageName={hostPackageName} />}
     </>
   );
 
-  return <PromptPage message={message} controls={controls} />;
+  return <PromptPage message={message} controls={controls} footer={<EmergencyCallButton />} />;
 }
 
 const styles = StyleSheet.create({

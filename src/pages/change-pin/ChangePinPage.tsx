@@ -129,7 +129,7 @@ export function ChangePinPage({ navigation }: PageProps<'ChangePin'>): ReactElem
       </Inset>
       {writeFailure && (
         <Dialog
-          title={t('failure.render.title')}
+          title={t('errors.unexpected')}
           message={t(`changePin.failures.${writeFailure}`)}
           dismissLabel={t('common.close')}
           onDismiss={() => setWriteFailure(null)}

@@ -24,12 +24,8 @@ export function FailurePage({ cause, onRetry }: Props): ReactElement {
           </AppText>
         </>
       }
-      controls={
-        <>
-          <ActionButton label={t('common.retry')} onPress={onRetry} />
-          <EmergencyCallButton />
-        </>
-      }
+      controls={<ActionButton label={t('common.retry')} onPress={onRetry} />}
+      footer={<EmergencyCallButton />}
     />
   );
 }

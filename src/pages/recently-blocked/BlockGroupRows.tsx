@@ -19,7 +19,7 @@ import {
 import { formatDateTime } from '../../shared/i18n';
 import { useAppSelector } from '../../shared/state';
 import { SIDE_MARGIN } from '../../shared/theme';
-import { ActionButton, AppText, ListRow, Tag, useSaveChanges } from '../../shared/ui';
+import { ActionButton, ActionRow, AppText, ListRow, Tag, useSaveChanges } from '../../shared/ui';
 import type { BlockGroup } from './groupBlocks';
 
 interface AllowRowProps {
@@ -31,22 +31,22 @@ function AllowRow({ allowance, isAllowed }: AllowRowProps): ReactElement {
   const { t } = useTranslation();
   const saveChanges = useSaveChanges();
   const scope = getAllowanceScope(t, allowance.className);
+  const action = isAllowed ? (
+    <Tag text={t('blocked.allowed')} tone="foreground" />
+  ) : (
+    <ActionButton
+      variant="compact"
+      label={t('blocked.allow')}
+      accessibleLabel={t('blocked.allowScope', { label: allowance.label, scope })}
+      onPress={() => void saveChanges(addAllowance(allowance))}
+    />
+  );
   return (
-    <View style={styles.allowRow}>
-      <AppText variant="detail" style={styles.allowText}>
+    <ActionRow action={action}>
+      <AppText variant="detail" style={styles.scope}>
         {scope}
       </AppText>
-      {isAllowed ? (
-        <Tag text={t('blocked.allowed')} tone="foreground" />
-      ) : (
-        <ActionButton
-          variant="compact"
-          label={t('blocked.allow')}
-          accessibleLabel={t('blocked.allowScope', { label: allowance.label, scope })}
-          onPress={() => void saveChanges(addAllowance(allowance))}
-        />
-      )}
-    </View>
+    </ActionRow>
   );
 }
 
@@ -103,6 +103,5 @@ export function BlockGroupRows({ group }: { group: BlockGroup }): ReactElement {
 const styles = StyleSheet.create({
   // Lines up with the app's label, after its icon.
   options: { gap: 8, paddingLeft: SIDE_MARGIN + 52, paddingRight: SIDE_MARGIN, paddingBottom: 12 },
-  allowRow: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  allowText: { flex: 1 },
+  scope: { marginRight: 8 },
 });

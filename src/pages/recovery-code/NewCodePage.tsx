@@ -10,21 +10,38 @@ import { tryOperation, useAsyncAction } from '../../shared/lib';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { BORDER_WIDTH, CORNER_RADIUS, useColors } from '../../shared/theme';
-import { ActionButton, AppText, Inset, Page, StatusMessage, useToast } from '../../shared/ui';
+import {
+  ActionButton,
+  AppText,
+  Inset,
+  Page,
+  StatusMessage,
+  useToast,
+  useWindowLayout,
+} from '../../shared/ui';
 import { DiscardPrompt } from '../../widgets/editor-page';
+
+/** The code is large already, and all of it has to be in view to be copied. */
+const MAX_CODE_FONT_SCALE = 1.3;
 
 function CodeDisplay({ code }: { code: string }): ReactElement {
   const colors = useColors();
+  const { isShortLandscape } = useWindowLayout();
   const { deviceName } = useAppSelector(selectDeviceStatus);
   return (
     <View style={[styles.frame, { borderColor: colors.foreground }]}>
       <AppText variant="rowTitle" isCentered>
         {deviceName}
       </AppText>
-      <View style={styles.groups}>
+      <View style={[styles.groups, !isShortLandscape && styles.twoColumns]}>
         {splitRecoveryCode(code).map((group, index) => (
           // Spaces make TalkBack read single digits and not a number in the thousands.
-          <AppText key={index} aria-label={[...group].join(' ')} variant="code">
+          <AppText
+            key={index}
+            aria-label={[...group].join(' ')}
+            variant="code"
+            maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+          >
             {group}
           </AppText>
         ))}
@@ -98,8 +115,8 @@ const styles = StyleSheet.create({
     borderRadius: CORNER_RADIUS,
     borderStyle: 'dashed',
   },
+  twoColumns: { maxWidth: 240 },
   groups: {
-    maxWidth: 220,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ANDROID_15, selectDeviceStatus } from '../../entities/device-status';
 import type { SetupTarget } from '../../shared/navigation';
 import { OWN_PACKAGE_NAME } from '../../shared/platform';
 import { useAppSelector } from '../../shared/state';
+import { SIDE_MARGIN } from '../../shared/theme';
 import {
   ActionButton,
+  ActionRow,
   Banner,
   CheckMark,
   CommandText,
@@ -69,27 +71,36 @@ export function SetupStep(props: Props): ReactElement {
   const { step, isDone, openTarget } = props;
   const { t } = useTranslation();
   const title = t(`setup.steps.${step}.title`);
+  const openButton = (
+    <View style={styles.openButton}>
+      <ActionButton
+        variant="compact"
+        label={t('setup.open')}
+        accessibleLabel={t('setup.openStep', { title })}
+        onPress={() => openTarget(step)}
+      />
+    </View>
+  );
 
   return (
     <View>
-      <ListRow
-        title={title}
-        detail={isDone ? t('setup.done') : t(`setup.steps.${step}.detail`)}
-        leading={
-          <View accessible role="checkbox" aria-label={title} aria-checked={isDone} aria-disabled>
-            <CheckMark isChecked={isDone} />
-          </View>
-        }
-        trailing={
-          <ActionButton
-            variant="compact"
-            label={t('setup.open')}
-            accessibleLabel={t('setup.openStep', { title })}
-            onPress={() => openTarget(step)}
-          />
-        }
-      />
+      <ActionRow action={openButton}>
+        <ListRow
+          title={title}
+          detail={isDone ? t('setup.done') : t(`setup.steps.${step}.detail`)}
+          leading={
+            <View accessible role="checkbox" aria-label={title} aria-checked={isDone} aria-disabled>
+              <CheckMark isChecked={isDone} />
+            </View>
+          }
+        />
+      </ActionRow>
       {!isDone && <StepHelp {...props} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The row beside it ends in a full side margin, which is more than this gap needs.
+  openButton: { marginLeft: -12, marginRight: SIDE_MARGIN },
+});

@@ -24,4 +24,14 @@ export const TEXT_STYLES = {
   label: { fontFamily: BOLD_FONT, fontSize: 12, lineHeight: 18 },
 } satisfies Record<string, TextStyle>;
 
+/** The pixel font has no Devanagari, and its spaces are too wide to mix with another font. */
+const SYSTEM_FONT_TITLE: TextStyle = { fontSize: 22, lineHeight: 32, fontWeight: 'bold' };
+const DEVANAGARI_PATTERN = /[\u0900-\u097f]/;
+
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export function getTextStyle(variant: TextVariant, content: unknown): TextStyle {
+  const needsSystemFont =
+    variant === 'title' && typeof content === 'string' && DEVANAGARI_PATTERN.test(content);
+  return needsSystemFont ? SYSTEM_FONT_TITLE : TEXT_STYLES[variant];
+}

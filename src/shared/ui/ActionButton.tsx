@@ -28,7 +28,6 @@ export function ActionButton({
     <RaisedPressable
       label={accessibleLabel}
       isFilled={variant === 'primary'}
-      style={isCompact && styles.compact}
       faceStyle={isCompact ? styles.compactFace : styles.face}
       {...pressableProps}
     >
@@ -42,6 +41,5 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   face: { minHeight: 52, paddingHorizontal: 16, paddingVertical: 8 },
-  compact: { maxWidth: '50%' },
   compactFace: { paddingHorizontal: 12, paddingVertical: 4 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   MAX_PIXEL_FONT_SCALE,
   PIXEL_FONT,
-  TEXT_STYLES,
+  getTextStyle,
   useColors,
   type TextVariant,
 } from '../theme';
@@ -25,7 +25,7 @@ export function AppText({
   ...textProps
 }: Props): ReactElement {
   const colors = useColors();
-  const textStyle = TEXT_STYLES[variant];
+  const textStyle = getTextStyle(variant, textProps.children);
   return (
     <Text
       maxFontSizeMultiplier={textStyle.fontFamily === PIXEL_FONT ? MAX_PIXEL_FONT_SCALE : undefined}
@@ -43,6 +43,12 @@ export function AppText({
 
 const styles = StyleSheet.create({
   // A right-to-left app label stays aligned with the rows around it.
-  text: { flexShrink: 1, maxWidth: '100%', textAlign: 'left', includeFontPadding: false },
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+    textAlign: 'left',
+    includeFontPadding: false,
+  },
   centered: { textAlign: 'center' },
 });

@@ -13,13 +13,21 @@ interface Props {
   title: string;
   message?: string;
   children?: ReactNode;
-  /** Called by the dismiss button and by Back. */
   onDismiss: () => void;
+  /** Called by the system's Back. Default: `onDismiss`. */
+  onBack?: () => void;
   dismissLabel?: string;
 }
 
 /** Visible while mounted. */
-export function Dialog({ title, message, children, onDismiss, dismissLabel }: Props): ReactElement {
+export function Dialog({
+  title,
+  message,
+  children,
+  onDismiss,
+  onBack = onDismiss,
+  dismissLabel,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -34,7 +42,7 @@ export function Dialog({ title, message, children, onDismiss, dismissLabel }: Pr
   const panelColors = { backgroundColor: colors.background, borderColor: colors.foreground };
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onBack}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}

@@ -8,10 +8,12 @@ interface Props {
   /** Centered in the free space. */
   message: ReactNode;
   controls: ReactNode;
+  /** Stays on the screen when the rest has to scroll. */
+  footer: ReactNode;
 }
 
 /** A screen without a header: a message above its controls, or beside them in landscape. */
-export function PromptPage({ message, controls }: Props): ReactElement {
+export function PromptPage({ message, controls, footer }: Props): ReactElement {
   const { isShortLandscape, isTablet } = useWindowLayout();
   return (
     <SafeFrame isFullWidth>
@@ -21,6 +23,7 @@ export function PromptPage({ message, controls }: Props): ReactElement {
           <View style={[styles.controls, isShortLandscape && styles.half]}>{controls}</View>
         </View>
       </ScrollView>
+      <View style={styles.footer}>{footer}</View>
     </SafeFrame>
   );
 }
@@ -31,7 +34,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SIDE_MARGIN,
-    paddingVertical: 12,
+    paddingTop: 12,
   },
   column: { flexGrow: 1, width: '100%', maxWidth: 420, gap: 12 },
   compact: { flexGrow: 0, gap: 40 },
@@ -39,4 +42,10 @@ const styles = StyleSheet.create({
   half: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 12 },
   controls: { gap: 12 },
+  footer: {
+    alignItems: 'center',
+    paddingHorizontal: SIDE_MARGIN,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
 });

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { BORDER_WIDTH, CORNER_RADIUS, useColors } from '../theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { BORDER_WIDTH, CORNER_RADIUS, MIN_TARGET_SIZE, useColors } from '../theme';
 import { AppText } from './AppText';
-import { FlatPressable } from './FlatPressable';
 
 interface Props<Value> {
   label: string;
@@ -24,23 +23,26 @@ export function SegmentedControl<Value extends string | number>({
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, { borderColor: colors.foreground }]}
+      style={[styles.group, { borderColor: colors.foreground, backgroundColor: colors.foreground }]}
     >
       {values.map(value => {
         const isSelected = value === selectedValue;
         return (
-          <FlatPressable
+          <Pressable
             key={value}
             role="radio"
             aria-label={getLabel(value)}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.foreground }]}
+            style={({ pressed }) => [
+              styles.segment,
+              !isSelected && { backgroundColor: pressed ? colors.surface : colors.background },
+            ]}
           >
             <AppText variant="control" tone={isSelected ? 'background' : 'foreground'} isCentered>
               {getLabel(value)}
             </AppText>
-          </FlatPressable>
+          </Pressable>
         );
       })}
     </View>
@@ -51,9 +53,18 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    // The group's color shows through the gaps as lines between the segments.
+    gap: 1,
     overflow: 'hidden',
     borderWidth: BORDER_WIDTH,
     borderRadius: CORNER_RADIUS,
   },
-  segment: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 4 },
+  segment: {
+    flexGrow: 1,
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+  },
 });

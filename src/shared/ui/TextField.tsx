@@ -41,7 +41,6 @@ export function TextField({
           cursorColor={colors.foreground}
           selectionColor={colors.softShadow}
           autoCorrect={false}
-          disableFullscreenUI
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: colors.foreground }]}

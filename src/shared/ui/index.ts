@@ -1,4 +1,5 @@
 export * from './ActionButton';
+export * from './ActionRow';
 export * from './AppText';
 export * from './Banner';
 export * from './CheckMark';

@@ -6,13 +6,16 @@ interface WindowLayout {
   /** Tall enough for illustrations beside a full keypad. */
   isTall: boolean;
   isTablet: boolean;
+  /** The system's font size leaves no room for a button beside a row's text. */
+  hasLargeText: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   return {
     isShortLandscape: width > height && height < 500,
-    isTall: height >= 720,
+    isTall: height / fontScale >= 720,
     isTablet: Math.min(width, height) >= 600,
+    hasLargeText: width / fontScale < 280,
   };
 }
