@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { SIDE_MARGIN } from '../../src/shared/theme';
-import { restartApp, spyOnWarnings } from '../renderApp';
+import { flushUpdates, restartApp, spyOnWarnings } from '../renderApp';
 import { queryButton, queryHeading, SAVE_FAILED_TEXT } from '../screenQueries';
 import {
   enterText,
@@ -99,4 +100,15 @@ it('uses the chosen language on Home and for the notification', async () => {
 
   expect(screen.getByText('mercredi 10 mars')).toBeOnTheScreen();
   expect(device.getAppearance().languageTag).toBe('fr');
+});
+
+it('asks before Back discards a typed Home title', async () => {
+  await renderSettingsRow('Appearance');
+  await pressButton('Title on Home');
+  await enterText('Title', 'Riverside Clinic');
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await flushUpdates();
+
+  expect(queryHeading('Leave without saving?')).toBeOnTheScreen();
 });

@@ -154,3 +154,13 @@ describe('Exit kiosk', () => {
     expect(device.getDeviceStatus().isDeviceOwner).toBe(false);
   });
 });
+
+it('tells the user when Check again cannot read the status', async () => {
+  spyOnWarnings();
+  const device = await renderSettingsRow('Device-owner mode');
+  device.failCall('getStatus');
+
+  await pressButton('Check again');
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import {
   TEST_SECOND_PRIVATE_PIN,
   TEST_WRONG_PIN,
 } from '../../dev/testPins';
-import { advanceSeconds, restartApp, spyOnWarnings } from '../renderApp';
+import { actOnDevice, advanceSeconds, restartApp, spyOnWarnings } from '../renderApp';
 import { getHomeMode, getNamesByRole, queryHeading } from '../screenQueries';
 import {
   lockKiosk,
@@ -182,3 +182,14 @@ it.each([
     expect(device.isWatcherRunning()).toBe(true);
   },
 );
+
+it('clears the digits on the PIN pad after Pinfold has been off the screen for minutes', async () => {
+  const device = await renderPinPad();
+  pressPinKeys(TEST_DEFAULT_PIN);
+
+  await actOnDevice(() => device.leaveApp());
+  device.advanceTime(600_000);
+  await actOnDevice(() => device.returnToApp());
+
+  expect(getNamesByRole('status')).toEqual(['0 digits entered']);
+});

@@ -55,10 +55,9 @@ export function selectHasEnforcementFailed(state: RootState): boolean {
 }
 
 /** Keeps the last known status if the read fails. */
-export function refreshDeviceStatus(): AppThunk {
-  return async (dispatch, _getState, { kioskNative }) => {
-    await tryOperation('getStatus', async () =>
+export function refreshDeviceStatus(): AppThunk<boolean> {
+  return (dispatch, _getState, { kioskNative }) =>
+    tryOperation('getStatus', async () =>
       dispatch(deviceSlice.actions.setDeviceStatus(await kioskNative.getStatus())),
     );
-  };
 }

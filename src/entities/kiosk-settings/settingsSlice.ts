@@ -25,6 +25,8 @@ export const settingsSlice = createSlice({
   reducers: {
     markLocked(settings) {
       settings.mode = 'LOCKED';
+      // The Home button can leave the checklist without Continue.
+      settings.setupSeen = true;
       settings.isRelockArmed = false;
     },
     markUnlocked(settings) {

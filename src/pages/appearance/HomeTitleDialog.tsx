@@ -9,6 +9,7 @@ import {
 import { useAsyncAction } from '../../shared/lib';
 import { saveChanges, useAppDispatch, useAppSelector } from '../../shared/state';
 import { ActionButton, Dialog, TextField } from '../../shared/ui';
+import { DiscardDialog } from '../../widgets/editor-page';
 
 export function HomeTitleDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -16,9 +17,11 @@ export function HomeTitleDialog({ onDismiss }: { onDismiss: () => void }): React
   const savedTitle = useAppSelector(selectPreferences).homeTitle;
   const [input, setInput] = useState(savedTitle);
   const [saveError, setSaveError] = useState<string>();
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
   const homeTitle = input.trim();
   const isTooLong = homeTitle.length > MAX_HOME_TITLE_LENGTH;
-  useFormDraft(homeTitle !== savedTitle);
+  const hasChanges = homeTitle !== savedTitle;
+  useFormDraft(hasChanges);
 
   const save = useAsyncAction(async () => {
     if (isTooLong) {
@@ -31,8 +34,17 @@ export function HomeTitleDialog({ onDismiss }: { onDismiss: () => void }): React
     }
   });
 
+  if (isAskingToDiscard) {
+    return (
+      <DiscardDialog onKeepEditing={() => setIsAskingToDiscard(false)} onDiscard={onDismiss} />
+    );
+  }
   return (
-    <Dialog title={t('appearance.homeTitle')} onDismiss={onDismiss}>
+    <Dialog
+      title={t('appearance.homeTitle')}
+      onDismiss={onDismiss}
+      onBack={hasChanges ? () => setIsAskingToDiscard(true) : onDismiss}
+    >
       <TextField
         label={t('appearance.titleField')}
         value={input}

@@ -24,6 +24,7 @@ import {
   StepList,
   ToggleRow,
   useSaveChanges,
+  useToast,
 } from '../../shared/ui';
 import { EnforcementNotice } from '../../widgets/enforcement-notice';
 
@@ -63,7 +64,12 @@ function OwnerSettings(): ReactElement {
 function OwnerInstructions(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const checkStatus = useAsyncAction(() => dispatch(refreshDeviceStatus()));
+  const showToast = useToast();
+  const checkStatus = useAsyncAction(async () => {
+    if (!(await dispatch(refreshDeviceStatus()))) {
+      showToast('error', t('errors.unexpected'));
+    }
+  });
   return (
     <>
       <SectionLabel text={t('owner.stepsSection')} />

@@ -18,6 +18,7 @@ import { useAppDispatch } from '../../shared/state';
 import { AppText, Glyph, PromptPage, TextButton, useWindowLayout } from '../../shared/ui';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
+import { useLongAbsenceEffect } from './useLongAbsenceEffect';
 
 export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactElement {
   const { t } = useTranslation();
@@ -37,6 +38,8 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
       navigation.navigate('Settings');
     }
   });
+
+  useLongAbsenceEffect(() => setPin(''));
 
   const appendDigit = useCallback(
     (digit: string) => setPin(digits => (digits + digit).slice(0, MAX_PIN_LENGTH)),
@@ -62,12 +65,9 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
     failure === 'tooShort' ? t('pin.errors.tooShort') : getPinFailureMessage(t, failure, 0);
 
   const links = (
-    <View>
-      <View style={styles.links}>
-        <TextButton label={t('common.cancel')} onPress={navigation.goBack} />
-        <TextButton label={t('forgotPin.title')} onPress={() => navigation.navigate('ForgotPin')} />
-      </View>
-      <EmergencyCallButton />
+    <View style={styles.links}>
+      <TextButton label={t('common.cancel')} onPress={navigation.goBack} />
+      <TextButton label={t('forgotPin.title')} onPress={() => navigation.navigate('ForgotPin')} />
     </View>
   );
 
@@ -108,7 +108,7 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
     </>
   );
 
-  return <PromptPage message={message} controls={controls} />;
+  return <PromptPage message={message} controls={controls} footer={<EmergencyCallButton />} />;
 }
 
 const styles = StyleSheet.create({

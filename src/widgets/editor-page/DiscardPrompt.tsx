@@ -1,7 +1,6 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton, Dialog } from '../../shared/ui';
+import { DiscardDialog } from './DiscardDialog';
 
 interface Props {
   hasChanges: boolean;
@@ -14,7 +13,6 @@ interface Props {
  * after a save, pass through.
  */
 export function DiscardPrompt({ hasChanges, onDiscard, message }: Props): ReactElement | null {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -36,13 +34,10 @@ export function DiscardPrompt({ hasChanges, onDiscard, message }: Props): ReactE
     return null;
   }
   return (
-    <Dialog
-      title={t('discard.title')}
-      message={message ?? t('discard.message')}
-      dismissLabel={t('common.keepEditing')}
-      onDismiss={() => setIsAsking(false)}
-    >
-      <ActionButton label={t('discard.confirm')} variant="secondary" onPress={discardChanges} />
-    </Dialog>
+    <DiscardDialog
+      message={message}
+      onKeepEditing={() => setIsAsking(false)}
+      onDiscard={discardChanges}
+    />
   );
 }

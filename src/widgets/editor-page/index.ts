@@ -1,2 +1,3 @@
+export * from './DiscardDialog';
 export * from './DiscardPrompt';
 export * from './EditorPage';
