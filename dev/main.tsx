@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/app';
 import { createPreviewDevice } from './preview/createPreviewDevice';
 import { DeviceScreen } from './preview/DeviceScreen';
+import { installFontScaleControl } from './preview/fontScale';
 import { PhoneFrame } from './preview/PhoneFrame';
 
 const MAX_TABLET_WIDTH_PX = 840;
@@ -13,6 +14,7 @@ if (isFrameDisabled || window.innerWidth <= MAX_TABLET_WIDTH_PX) {
   const device = createPreviewDevice();
   window.fakeDevice = device;
   window.parent.fakeDevice = device;
+  installFontScaleControl();
   root.render(
     <DeviceScreen device={device}>
       <App dependencies={device.dependencies} />

@@ -1,3 +1,4 @@
+export { AppDriver } from './AppDriver';
 export { SCENARIOS } from '../../dev/preview/scenarios';
 export { findChromium, launchChromium } from './launchChromium';
 export { openPreview, VIEWPORTS, type PreviewOptions, type PreviewSession } from './openPreview';

@@ -28,6 +28,7 @@ export function findChromium(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--disable-quic'],
+    // Hinting rounds glyph widths, which Android does not.
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
   });
 }

@@ -1,0 +1,4 @@
+import { PIN_STATES } from '../gallery';
+import { testScreenLayouts } from './testScreenLayouts';
+
+testScreenLayouts(PIN_STATES);
