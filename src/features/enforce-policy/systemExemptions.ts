@@ -134,6 +134,11 @@ export const SYSTEM_EXEMPTIONS: readonly SystemExemption[] = [
     classNamePatterns: ['*.GrantPermissionsActivity'],
   },
   {
+    reason: 'An app that targets API 22 or lower cannot start until its permissions are reviewed.',
+    packageNames: [...PERMISSION_CONTROLLER_PACKAGES, ...PACKAGE_INSTALLER_PACKAGES],
+    classNamePatterns: ['*.ReviewPermissionsActivity'],
+  },
+  {
     reason: 'Allowed apps share and open content. The chosen app is checked separately.',
     packageNames: [FRAMEWORK_PACKAGE],
     classNamePatterns: [
@@ -184,6 +189,11 @@ export const SYSTEM_EXEMPTIONS: readonly SystemExemption[] = [
     reason: 'Allowed apps ask to turn Bluetooth on. Bluetooth settings stay blocked.',
     packageNames: [ANDROID_SETTINGS_PACKAGE],
     classNamePatterns: ['com.android.settings.bluetooth.RequestPermissionActivity'],
+  },
+  {
+    reason: 'Allowed apps pair with a Bluetooth device, such as a printer or a card reader.',
+    packageNames: [ANDROID_SETTINGS_PACKAGE],
+    classNamePatterns: ['com.android.settings.bluetooth.BluetoothPairingDialog'],
   },
   {
     reason: 'Allowed apps use Google sign-in. Adding an account and help pages lead to the web.',
@@ -240,6 +250,12 @@ export const SYSTEM_EXEMPTIONS: readonly SystemExemption[] = [
     reason: 'The Wi-Fi button opens this panel. The rest of Settings stays blocked.',
     packageNames: [ANDROID_SETTINGS_PACKAGE],
     classNamePatterns: ['com.android.settings.panel.SettingsPanelActivity'],
+    condition: 'wifiButton',
+  },
+  {
+    reason: "The connectivity panel asks for a network's password here.",
+    packageNames: [ANDROID_SETTINGS_PACKAGE],
+    classNamePatterns: ['com.android.settings.wifi.WifiDialogActivity'],
     condition: 'wifiButton',
   },
 ];

@@ -23,6 +23,10 @@ const CONNECTIVITY_PANEL = createSystemActivity(
   SETTINGS.packageName,
   'com.android.settings.panel.SettingsPanelActivity',
 );
+const WIFI_PASSWORD_PROMPT = createSystemActivity(
+  SETTINGS.packageName,
+  'com.android.settings.wifi.WifiDialogActivity',
+);
 const FILE_PICKER = createSystemActivity(
   'com.android.documentsui',
   'com.android.documentsui.picker.PickActivity',
@@ -143,6 +147,12 @@ describe('the Wi-Fi button', () => {
 
     expect(getAction(policy, CONNECTIVITY_PANEL)).toBe('allow');
     expect(getAction(policy, SETTINGS)).toBe('block');
+  });
+
+  it('allows the Wi-Fi password prompt', () => {
+    const policy = buildPolicy({ isWifiButtonEnabled: true });
+
+    expect(getAction(policy, WIFI_PASSWORD_PROMPT)).toBe('allow');
   });
 });
 
