@@ -55,7 +55,6 @@ export function Dialog({
             <ShadowPlate color={colors.foreground} />
             <View style={[styles.panel, panelColors]}>
               <Stack gap={8}>
-                {' '}
                 <AppText role="heading" variant="heading">
                   {title}
                 </AppText>
