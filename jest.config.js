@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native[^/]*',
   '@react-native',
   '@react-navigation',
+  '@badrap',
   '@noble',
   'immer',
   'react-redux',
@@ -18,6 +19,7 @@ module.exports = {
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   testTimeout: 60_000,
   // Jest's default leaves one core free, which doubles the duration on a 2-core machine.

@@ -1,9 +1,4 @@
-import {
-  markLocked,
-  markSetupSeen,
-  selectRelockTimeoutMs,
-  setWasReset,
-} from '../../entities/kiosk-settings';
+import { markLocked, selectRelockTimeoutMs, setWasReset } from '../../entities/kiosk-settings';
 import { DEFAULT_PIN, matchesSecret, readPinRecord, setIsDefaultPin } from '../../entities/pin';
 import { tryOperation } from '../../shared/lib';
 import type { AppThunk } from '../../shared/state';
@@ -29,7 +24,7 @@ function resetState(isFileDamaged: boolean): AppThunk {
     await applyActions([
       setIsDefaultPin(isDefaultPin),
       setWasReset(isFileDamaged || shouldLock),
-      ...(shouldLock ? [markLocked(), markSetupSeen()] : []),
+      ...(shouldLock ? [markLocked()] : []),
     ]);
   };
 }

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { allowListSchema } from '../../entities/allowed-app';
 import { featuresStateSchema } from '../../entities/device-feature';
 import { preferencesSchema, settingsSchema } from '../../entities/kiosk-settings';
@@ -18,10 +18,10 @@ const storedStateSchema = v.object({
 
 const stateFileSchema = v.object({
   version: v.literal(STATE_FILE_VERSION),
-  ...storedStateSchema.entries,
+  ...storedStateSchema.shape,
 });
 
-export type StoredState = v.InferOutput<typeof storedStateSchema>;
+export type StoredState = v.Infer<typeof storedStateSchema>;
 
 export function pickStoredState(state: StoredState): StoredState {
   const { settings, pin, preferences, allowList, deviceFeatures } = state;

@@ -1,5 +1,6 @@
+import * as v from '@badrap/valita';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import { createEnumSchema } from '../../shared/lib';
 import { createDefaultFeatures } from './featureDefinitions';
 import { mergeFeaturePackages } from './resolveFeatures';
 import { FEATURE_IDS, type DeviceFeature, type FeatureId, type ResolvedPackages } from './types';
@@ -7,7 +8,7 @@ import { FEATURE_IDS, type DeviceFeature, type FeatureId, type ResolvedPackages 
 const namesSchema = v.array(v.string());
 
 const featureSchema = v.object({
-  id: v.picklist(FEATURE_IDS),
+  id: createEnumSchema(FEATURE_IDS),
   allowed: v.boolean(),
   packages: namesSchema,
   intentActions: namesSchema,
@@ -21,7 +22,7 @@ function completeFeatures(storedRows: DeviceFeature[]): DeviceFeature[] {
 }
 
 export const featuresStateSchema = v.object({
-  features: v.pipe(v.array(featureSchema), v.transform(completeFeatures)),
+  features: v.array(featureSchema).map(completeFeatures),
   systemComponents: v.object({
     emergencyScreens: v.array(v.object({ packageName: v.string(), className: v.string() })),
     dialerPackages: namesSchema,
@@ -29,7 +30,7 @@ export const featuresStateSchema = v.object({
   }),
 });
 
-const initialState: v.InferOutput<typeof featuresStateSchema> = {
+const initialState: v.Infer<typeof featuresStateSchema> = {
   features: createDefaultFeatures(),
   systemComponents: { emergencyScreens: [], dialerPackages: [], homePackages: [] },
 };
@@ -58,4 +59,9 @@ export const { setFeaturesAllowed, setResolvedPackages } = featuresSlice.actions
 
 export function selectFeatures(state: RootState): DeviceFeature[] {
   return state.deviceFeatures.features;
+}
+
+/** The packages that provide system settings on this device, a vendor's own included. */
+export function selectSettingsPackages(state: RootState): string[] {
+  return selectFeatures(state).find(feature => feature.id === 'settings')?.packages ?? [];
 }

@@ -1,6 +1,7 @@
+import * as v from '@badrap/valita';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 import { LANGUAGE_PREFERENCES } from '../../shared/i18n';
+import { createEnumSchema } from '../../shared/lib';
 import { THEME_IDS } from '../../shared/theme';
 
 export const TILE_SIZES = ['small', 'medium', 'large'] as const;
@@ -10,16 +11,16 @@ export const MAX_HOME_TITLE_LENGTH = 40;
 
 export const preferencesSchema = v.object({
   showLabels: v.boolean(),
-  tileSize: v.picklist(TILE_SIZES),
-  theme: v.picklist(THEME_IDS),
-  homeTitle: v.pipe(v.string(), v.maxLength(MAX_HOME_TITLE_LENGTH)),
-  language: v.picklist(LANGUAGE_PREFERENCES),
-  autoRelockMinutes: v.picklist(AUTO_RELOCK_MINUTES),
+  tileSize: createEnumSchema(TILE_SIZES),
+  theme: createEnumSchema(THEME_IDS),
+  homeTitle: v.string().assert(title => title.length <= MAX_HOME_TITLE_LENGTH, 'tooLong'),
+  language: createEnumSchema(LANGUAGE_PREFERENCES),
+  autoRelockMinutes: createEnumSchema(AUTO_RELOCK_MINUTES),
   showWifiButton: v.boolean(),
   blockSafeMode: v.boolean(),
 });
 
-export type Preferences = v.InferOutput<typeof preferencesSchema>;
+export type Preferences = v.Infer<typeof preferencesSchema>;
 export type TileSize = Preferences['tileSize'];
 
 const initialState: Preferences = {

@@ -1,8 +1,9 @@
+import * as v from '@badrap/valita';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
+import { createEnumSchema } from '../../shared/lib';
 
 export const settingsSchema = v.object({
-  mode: v.picklist(['LOCKED', 'UNLOCKED']),
+  mode: createEnumSchema(['LOCKED', 'UNLOCKED']),
   setupSeen: v.boolean(),
   /** The kiosk was unlocked with the PIN or the recovery code, so automatic relock applies. */
   isRelockArmed: v.boolean(),
@@ -10,7 +11,7 @@ export const settingsSchema = v.object({
   wasReset: v.boolean(),
 });
 
-export type KioskSettings = v.InferOutput<typeof settingsSchema>;
+export type KioskSettings = v.Infer<typeof settingsSchema>;
 
 const initialState: KioskSettings = {
   mode: 'UNLOCKED',

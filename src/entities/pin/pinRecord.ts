@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { logError, parseStoredJson, tryOperation } from '../../shared/lib';
 import type { PinStorage } from '../../shared/platform';
 import { secretHashSchema, type SecretHash } from './secretHash';
@@ -7,7 +7,7 @@ const PIN_RECORD_VERSION = 1;
 
 const pinRecordSchema = v.object({
   version: v.literal(PIN_RECORD_VERSION),
-  ...secretHashSchema.entries,
+  ...secretHashSchema.shape,
 });
 
 export function serializePinRecord({ salt, hash }: SecretHash): string {

@@ -1,5 +1,5 @@
+import * as v from '@badrap/valita';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import * as v from 'valibot';
 import { nonNegativeIntegerSchema } from '../../shared/lib';
 import type { MonotonicTime } from '../../shared/platform';
 import { getLockoutDurationMs } from './lockout';
@@ -10,12 +10,12 @@ export const pinStateSchema = v.object({
   isDefaultPin: v.boolean(),
   failedAttempts: nonNegativeIntegerSchema,
   /** Epoch ms, informational. `lockoutStart` decides when the lockout ends. */
-  lockoutUntil: v.nullable(v.number()),
-  lockoutStart: v.nullable(v.object({ elapsedMs: v.number(), bootCount: v.number() })),
-  recoveryCode: v.nullable(secretHashSchema),
+  lockoutUntil: v.number().nullable(),
+  lockoutStart: v.object({ elapsedMs: v.number(), bootCount: v.number() }).nullable(),
+  recoveryCode: secretHashSchema.nullable(),
 });
 
-export type PinState = v.InferOutput<typeof pinStateSchema>;
+export type PinState = v.Infer<typeof pinStateSchema>;
 
 const initialState: PinState = {
   isDefaultPin: true,

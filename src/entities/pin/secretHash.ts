@@ -1,16 +1,16 @@
+import * as v from '@badrap/valita';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
-import * as v from 'valibot';
 import type { KioskNative } from '../../shared/platform';
 
 const SALT_BYTE_COUNT = 16;
 
 export const secretHashSchema = v.object({
-  salt: v.pipe(v.string(), v.regex(/^[0-9a-f]{32}$/)),
-  hash: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
+  salt: v.string().assert(salt => /^[0-9a-f]{32}$/.test(salt)),
+  hash: v.string().assert(hash => /^[0-9a-f]{64}$/.test(hash)),
 });
 
-export type SecretHash = v.InferOutput<typeof secretHashSchema>;
+export type SecretHash = v.Infer<typeof secretHashSchema>;
 
 /** SHA-256 of salt plus secret. A salt is hex and a secret is digits, so each character is a byte. */
 export function hashSecret(salt: string, secret: string): SecretHash {

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { Allowance, AppReference } from '../../entities/allowed-app';
 import { FEATURE_IDS, type FeatureId } from '../../entities/device-feature';
 import { preferencesSchema, type Preferences } from '../../entities/kiosk-settings';
@@ -13,14 +13,23 @@ export const CONFIG_VERSION = 1;
 export const MAX_CONFIG_BYTES = 1_000_000;
 export const MAX_CONFIG_APPS = 2000;
 
+// The message of each assertion is the `cause` of its ConfigError.
+const trimmedStringSchema = v.string().map(text => text.trim());
+
 /** Shown only for an app that is not installed, so a person editing the file can leave it out. */
-const labelSchema = v.optional(v.string(), '');
+const labelSchema = v.string().optional(() => '');
+
+const classNameSchema = v.union(
+  trimmedStringSchema.assert(name => CLASS_NAME_PATTERN.test(name), 'invalidName'),
+  v.null(),
+);
 
 /** One trimmed line, as the Appearance screen saves it. */
-const homeTitleSchema = v.pipe(
-  preferencesSchema.entries.homeTitle,
-  v.transform(title => title.replace(/[\r\n]+/g, ' ').trim()),
+const homeTitleSchema = preferencesSchema.shape.homeTitle.map(title =>
+  title.replace(/[\r\n]+/g, ' ').trim(),
 );
+
+const featureShape = Object.fromEntries(FEATURE_IDS.map(id => [id, v.boolean()]));
 
 export interface KioskConfig {
   format: typeof CONFIG_FORMAT;
@@ -33,28 +42,20 @@ export interface KioskConfig {
 }
 
 /** Refuses the packages that no device allows, and also `deviceSettingsPackages`. */
-export function createConfigSchema(
-  deviceSettingsPackages: string[],
-): v.GenericSchema<unknown, KioskConfig> {
-  const packageNameSchema = v.pipe(
-    v.string(),
-    v.trim(),
-    v.regex(PACKAGE_NAME_PATTERN),
-    v.check(name => !isProtectedPackage(name) && !deviceSettingsPackages.includes(name)),
-  );
-  // Objects are strict, so that a misspelled field is reported and not skipped.
-  return v.strictObject({
+export function createConfigSchema(deviceSettingsPackages: string[]): v.Type<KioskConfig> {
+  const packageNameSchema = trimmedStringSchema
+    .assert(name => PACKAGE_NAME_PATTERN.test(name), 'invalidName')
+    .assert(
+      name => !isProtectedPackage(name) && !deviceSettingsPackages.includes(name),
+      'protectedApp',
+    );
+  const appSchema = v.object({ packageName: packageNameSchema, label: labelSchema });
+  return v.object({
     format: v.literal(CONFIG_FORMAT),
     version: v.literal(CONFIG_VERSION),
-    apps: v.array(v.strictObject({ packageName: packageNameSchema, label: labelSchema })),
-    allowedWithoutTile: v.array(
-      v.strictObject({
-        packageName: packageNameSchema,
-        label: labelSchema,
-        className: v.nullable(v.pipe(v.string(), v.trim(), v.regex(CLASS_NAME_PATTERN))),
-      }),
-    ),
-    features: v.strictObject(v.entriesFromList(FEATURE_IDS, v.boolean())),
-    preferences: v.strictObject({ ...preferencesSchema.entries, homeTitle: homeTitleSchema }),
+    apps: v.array(appSchema),
+    allowedWithoutTile: v.array(appSchema.extend({ className: classNameSchema })),
+    features: v.object(featureShape as Record<FeatureId, v.Type<boolean>>),
+    preferences: preferencesSchema.extend({ homeTitle: homeTitleSchema }),
   });
 }

@@ -1,3 +1,4 @@
+export * from './configError';
 export * from './configSchema';
 export * from './diffConfigs';
 export * from './parseConfig';

@@ -1,7 +1,8 @@
+import * as v from '@badrap/valita';
 import JSON5 from 'json5';
-import * as v from 'valibot';
 import { getAllowanceKey } from '../../entities/allowed-app';
 import { removeDuplicates } from '../../shared/lib';
+import { describeIssues, type ConfigError } from './configError';
 import {
   CONFIG_FORMAT,
   CONFIG_VERSION,
@@ -10,69 +11,13 @@ import {
   type KioskConfig,
 } from './configSchema';
 
-export interface ConfigError {
-  cause:
-    | 'unreadable'
-    | 'tooLarge'
-    | 'empty'
-    | 'encoding'
-    | 'syntax'
-    | 'notConfig'
-    | 'newerVersion'
-    | 'tooManyApps'
-    | 'missingField'
-    | 'unknownField'
-    | 'invalidValue'
-    | 'invalidName'
-    | 'protectedApp'
-    | 'tooLong';
-  /** The values that the cause's message refers to. */
-  details?: Record<string, string | number>;
-}
-
 export type ConfigParseResult = { config: KioskConfig } | { error: ConfigError };
-
-const MAX_QUOTED_LENGTH = 80;
 
 /** A curly double quote where JSON opens a string, and where it closes one. */
 const OPENING_CURLY_QUOTE = /([{[,:]\s*)[“”„]/g;
 const CLOSING_CURLY_QUOTE = /[“”](?=\s*[:,}\]])/g;
 
-const headerSchema = v.looseObject({ format: v.literal(CONFIG_FORMAT) });
-
-function formatFieldPath(issue: v.BaseIssue<unknown>): string {
-  const keys = (issue.path ?? []).map(({ key }) =>
-    typeof key === 'number' ? `[${key}]` : `.${String(key)}`,
-  );
-  return keys.join('').slice(1, MAX_QUOTED_LENGTH);
-}
-
-function getIssueCause(issue: v.BaseIssue<unknown>): ConfigError['cause'] {
-  if (issue.path?.at(-1)?.origin === 'key') {
-    return issue.expected === 'never' ? 'unknownField' : 'missingField';
-  }
-  switch (issue.type) {
-    case 'regex':
-      return 'invalidName';
-    case 'check':
-      return 'protectedApp';
-    case 'max_length':
-      return 'tooLong';
-    default:
-      return 'invalidValue';
-  }
-}
-
-function describeIssue(issue: v.BaseIssue<unknown>): ConfigError {
-  return {
-    cause: getIssueCause(issue),
-    details: {
-      field: formatFieldPath(issue),
-      value: issue.received.slice(0, MAX_QUOTED_LENGTH),
-      expected: issue.type === 'max_length' ? String(issue.requirement) : (issue.expected ?? ''),
-    },
-  };
-}
+const headerSchema = v.object({ format: v.literal(CONFIG_FORMAT) }).rest(v.unknown());
 
 function countEntries(list: unknown): number {
   return Array.isArray(list) ? list.length : 0;
@@ -83,25 +28,27 @@ function fillLabel<Entry extends { packageName: string; label: string }>(entry: 
 }
 
 function validateConfig(document: unknown, deviceSettingsPackages: string[]): ConfigParseResult {
-  if (!v.is(headerSchema, document)) {
+  const header = headerSchema.try(document);
+  if (!header.ok) {
     return { error: { cause: 'notConfig' } };
   }
-  if (typeof document.version === 'number' && document.version > CONFIG_VERSION) {
-    return { error: { cause: 'newerVersion', details: { version: document.version } } };
+  const fields = header.value;
+  if (typeof fields.version === 'number' && fields.version > CONFIG_VERSION) {
+    return { error: { cause: 'newerVersion', details: { version: fields.version } } };
   }
-  const appCount = countEntries(document.apps) + countEntries(document.allowedWithoutTile);
+  const appCount = countEntries(fields.apps) + countEntries(fields.allowedWithoutTile);
   if (appCount > MAX_CONFIG_APPS) {
     return { error: { cause: 'tooManyApps', details: { appCount, limit: MAX_CONFIG_APPS } } };
   }
-  const schema = createConfigSchema(deviceSettingsPackages);
-  const result = v.safeParse(schema, document, { abortEarly: true });
-  if (!result.success) {
-    return { error: describeIssue(result.issues[0]) };
+  // Strict mode reports a misspelled field, which would otherwise be skipped.
+  const result = createConfigSchema(deviceSettingsPackages).try(document, { mode: 'strict' });
+  if (!result.ok) {
+    return { error: describeIssues(result.issues, document) };
   }
-  const { apps, allowedWithoutTile } = result.output;
+  const { apps, allowedWithoutTile } = result.value;
   return {
     config: {
-      ...result.output,
+      ...result.value,
       apps: removeDuplicates(apps, app => app.packageName).map(fillLabel),
       allowedWithoutTile: removeDuplicates(allowedWithoutTile, getAllowanceKey).map(fillLabel),
     },

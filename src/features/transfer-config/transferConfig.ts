@@ -3,9 +3,10 @@ import { resolveDevicePackages, setFeaturesAllowed } from '../../entities/device
 import { clearDraft, updatePreferences } from '../../entities/kiosk-settings';
 import { logError } from '../../shared/lib';
 import type { AppThunk } from '../../shared/state';
+import type { ConfigError } from './configError';
 import { MAX_CONFIG_BYTES, type KioskConfig } from './configSchema';
 import { diffConfigs, type ConfigChanges } from './diffConfigs';
-import { parseConfig, type ConfigError } from './parseConfig';
+import { parseConfig } from './parseConfig';
 import { buildConfig, CONFIG_FILE_NAME, serializeConfig } from './serializeConfig';
 
 export function exportConfig(): AppThunk<'saved' | 'cancelled' | 'failed'> {

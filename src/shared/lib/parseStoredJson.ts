@@ -1,15 +1,13 @@
-import * as v from 'valibot';
+import type { Type } from '@badrap/valita';
 
-/** Returns null for invalid text. The cause is dropped, because it can quote a hash or a salt. */
-export function parseStoredJson<Schema extends v.GenericSchema>(
-  schema: Schema,
-  text: string,
-): v.InferOutput<Schema> | null {
+/**
+ * Drops unknown fields, and returns null for invalid text. The cause is not reported, because it
+ * can quote a hash or a salt.
+ */
+export function parseStoredJson<Value>(schema: Type<Value>, text: string): Value | null {
   try {
-    return v.parse(schema, JSON.parse(text));
+    return schema.parse(JSON.parse(text), { mode: 'strip' });
   } catch {
     return null;
   }
 }
-
-export const nonNegativeIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(0));

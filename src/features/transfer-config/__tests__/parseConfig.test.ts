@@ -113,6 +113,15 @@ describe('an invalid file', () => {
       error: { details: { value: '"huge"', expected: expect.stringContaining('"small"') } },
     });
   });
+
+  it.each([
+    ['features.camera', 'true / false'],
+    ['apps', '[…]'],
+    ['apps.0.label', '"…"'],
+    ['allowedWithoutTile.0.className', '"…" / null'],
+  ])('is refused with the type that %s takes', (path, expected) => {
+    expect(parseWithField(path, 7)).toMatchObject({ error: { details: { value: '7', expected } } });
+  });
 });
 
 describe.each(['apps', 'allowedWithoutTile'])('a protected package in %s', listName => {
