@@ -14,7 +14,15 @@ import {
 import { launchChromium, openPreview, startPreviewServer, VIEWPORTS } from '../e2e/support';
 
 /** With --docs, only these are captured, into docs/screenshots. */
-const DOCS_PATTERN = '^(setup|home-locked|block|pin-pad-wrong|settings|allowed-apps|appearance)$';
+const DOCS_FILE_NAMES = [
+  'allowed-apps-dark',
+  'appearance-light',
+  'block-dark',
+  'home-locked-light',
+  'pin-pad-wrong-light',
+  'settings-dark',
+  'setup-light',
+];
 
 const { values: options } = parseArgs({
   options: {
@@ -32,13 +40,17 @@ async function captureScreenshots(): Promise<void> {
     throw new Error(`viewport=${options.viewport} is not one of ${Object.keys(VIEWPORTS)}`);
   }
   const outputDirectory = options.docs ? 'docs/screenshots' : 'build/screenshots';
-  const namePattern = new RegExp(options.docs ? DOCS_PATTERN : options.only);
+  const namePattern = new RegExp(options.only);
   const states = [...HOME_STATES, ...PIN_STATES, ...SETUP_STATES, ...EDITOR_STATES].filter(state =>
     namePattern.test(state.name),
   );
   const [server, browser] = await Promise.all([startPreviewServer(), launchChromium()]);
 
   async function captureState(state: ScreenState, colorScheme: 'light' | 'dark'): Promise<void> {
+    const fileName = `${state.name}-${colorScheme}`;
+    if (options.docs && !DOCS_FILE_NAMES.includes(fileName)) {
+      return;
+    }
     const { page, close } = await openPreview(browser, {
       ...getPreviewOptions(state, options.locale),
       url: server.url,
@@ -48,7 +60,7 @@ async function captureScreenshots(): Promise<void> {
     });
     await openScreenState(page, state, options.locale);
     await setFontScale(page, Number(options['font-scale']));
-    await page.screenshot({ path: `${outputDirectory}/${state.name}-${colorScheme}.png` });
+    await page.screenshot({ path: `${outputDirectory}/${fileName}.png` });
     await close();
   }
 
@@ -56,7 +68,7 @@ async function captureScreenshots(): Promise<void> {
     for (const state of states) {
       await Promise.all([captureState(state, 'light'), captureState(state, 'dark')]);
     }
-    console.log(`Wrote ${states.length * 2} screenshots to ${outputDirectory}`);
+    console.log(`Wrote the screenshots to ${outputDirectory}`);
   } finally {
     await Promise.all([browser.close(), server.close()]);
   }
