@@ -55,11 +55,8 @@ export async function actOnDevice(control: () => void): Promise<void> {
   await flushUpdates();
 }
 
-export async function mountApp(device: FakeDevice): Promise<void> {
-  // A string outside a Text is an error on Android, and the test renderer ignores it by default.
-  render(<App dependencies={device.dependencies} />, {
-    unstable_validateStringsRenderedWithinText: true,
-  });
+async function mountApp(device: FakeDevice): Promise<void> {
+  render(<App dependencies={device.dependencies} />);
   // SafeAreaProvider renders its children only after the native view reports the insets.
   const provider = screen.UNSAFE_root.find(node => 'onInsetsChange' in node.props);
   fireEvent(provider, 'insetsChange', {

@@ -9,6 +9,7 @@ it.each([
   ['overlap', '<div dir="auto">One</div><div dir="auto" style="margin-top: -16px">Two</div>'],
   ['small target', '<div role="button" aria-label="Save" dir="auto">Save</div>'],
   ['unlabeled control', '<div role="button" dir="auto" style="height: 48px">Save</div>'],
+  ['bare string', '<div> <div dir="auto">Title</div></div>'],
   ['scroll area', '<div style="height: 40px; overflow-y: auto"><div dir="auto">Row</div></div>'],
 ])('reports the fault "%s"', async (faultName, html) => {
   const page = await openPage();

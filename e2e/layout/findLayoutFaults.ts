@@ -132,6 +132,12 @@ export function findLayoutFaults({ allowsSplitWords }: { allowsSplitWords: boole
       faults.push(`scroll area: only ${area.clientHeight} high`);
     }
   }
+  // A browser draws a string outside a Text, but on Android it is an error.
+  for (const view of findVisible('div:not([dir=auto])')) {
+    if ([...view.childNodes].some(node => node.nodeType === Node.TEXT_NODE)) {
+      faults.push(`bare string: in ${getName(view)}`);
+    }
+  }
   if (texts.length === 0) {
     faults.push('blank screen');
   }
