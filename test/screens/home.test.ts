@@ -39,6 +39,14 @@ describe('tiles', () => {
     expect(warningSpy).toHaveBeenCalledWith(expect.stringContaining('launchApp failed'));
   });
 
+  it('disappear when their app is disabled', async () => {
+    const device = await renderApp({ mode: 'LOCKED' });
+
+    await actOnDevice(() => device.installApp({ ...NOTES, isLaunchable: false }));
+
+    expect(getTileLabels()).toEqual(['Calculator', 'Maps']);
+  });
+
   it('keep their saved labels if the apps cannot be read', async () => {
     spyOnWarnings();
 
