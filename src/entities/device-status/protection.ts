@@ -1,8 +1,8 @@
 import type { DeviceStatus } from '../../shared/platform';
 
-export const ANDROID_9 = 28;
+const ANDROID_9 = 28;
 export const ANDROID_10 = 29;
-export const ANDROID_12 = 31;
+const ANDROID_12 = 31;
 export const ANDROID_15 = 35;
 
 export const REQUIREMENT_COUNT = 3;

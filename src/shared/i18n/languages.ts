@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 /** Each language under its own name. */
-export const LANGUAGE_NAMES = {
+const LANGUAGE_NAMES = {
   en: 'English',
   fr: 'Français',
   es: 'Español',

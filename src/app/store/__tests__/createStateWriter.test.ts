@@ -1,5 +1,11 @@
-import type { FakeDevice } from '../../../../dev/device';
-import { silenceWarnings, startStoredKiosk, waitForIdle } from '../../../../test/startStore';
+import { createFakeDevice, type FakeDevice } from '../../../../dev/device';
+import { InMemoryStore } from '../../../../test/InMemoryStore';
+import {
+  silenceWarnings,
+  startStore,
+  startStoredKiosk,
+  waitForIdle,
+} from '../../../../test/startStore';
 import { markLocked, updatePreferences, type Preferences } from '../../../entities/kiosk-settings';
 import { applyChanges, saveChanges } from '../../../shared/state';
 
@@ -72,4 +78,16 @@ it('writes once for a double tap', async () => {
   await store.dispatch(saveChanges(SET_TITLE));
 
   expect(device.getCallLog('stateStore.write')).toHaveLength(1);
+});
+
+it('does not write again for a change that changes nothing', async () => {
+  const device = createFakeDevice();
+  const stateStore = new InMemoryStore();
+  const store = await startStore(device, { ...device.dependencies, stateStore });
+  await store.dispatch(saveChanges(SET_TITLE));
+  const writeSpy = jest.spyOn(stateStore, 'write');
+
+  await store.dispatch(saveChanges(SET_TITLE));
+
+  expect(writeSpy).not.toHaveBeenCalled();
 });
