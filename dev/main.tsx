@@ -10,7 +10,7 @@ const MAX_TABLET_WIDTH_PX = 840;
 const root = createRoot(document.getElementById('root')!);
 const isFrameDisabled = new URLSearchParams(location.search).get('frame') === 'none';
 
-if (isFrameDisabled || window.innerWidth <= MAX_TABLET_WIDTH_PX) {
+function startApp(): void {
   const device = createPreviewDevice();
   window.fakeDevice = device;
   window.parent.fakeDevice = device;
@@ -20,6 +20,12 @@ if (isFrameDisabled || window.innerWidth <= MAX_TABLET_WIDTH_PX) {
       <App dependencies={device.dependencies} />
     </DeviceScreen>,
   );
+}
+
+if (window.previewSeed?.isBenchmark) {
+  window.startApp = startApp;
+} else if (isFrameDisabled || window.innerWidth <= MAX_TABLET_WIDTH_PX) {
+  startApp();
 } else {
   root.render(<PhoneFrame />);
 }

@@ -18,6 +18,8 @@ type PackageChanges = Record<string, FakePackage | null>;
 /** Stores only the changes to `initialPackages`, so a list of any length fits in the storage. */
 export class FakePackageManager {
   private readonly packages = new Map<string, FakePackage>();
+  /** An index, so that resolving an intent does not scan every installed package. */
+  private packagesWithFilters: FakePackage[] = [];
   private readonly storedChanges: StoredValue<PackageChanges>;
 
   constructor(
@@ -67,11 +69,10 @@ export class FakePackageManager {
   }
 
   resolveIntent(query: IntentQuery): ResolvedActivity[] {
-    return Array.from(this.packages.values()).flatMap(
-      ({ packageName, isSystem, intentFilters = [] }) =>
-        intentFilters
-          .filter(filter => matchesIntentFilter(filter, query))
-          .map(({ className }) => ({ packageName, className, isSystem })),
+    return this.packagesWithFilters.flatMap(({ packageName, isSystem, intentFilters = [] }) =>
+      intentFilters
+        .filter(filter => matchesIntentFilter(filter, query))
+        .map(({ className }) => ({ packageName, className, isSystem })),
     );
   }
 
@@ -95,6 +96,7 @@ export class FakePackageManager {
         this.packages.set(packageName, entry);
       }
     }
+    this.packagesWithFilters = [...this.packages.values()].filter(entry => entry.intentFilters);
   }
 }
 

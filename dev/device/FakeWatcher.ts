@@ -8,7 +8,8 @@ import type { FakePackageManager } from './FakePackageManager';
 import { createStoredValue, type KeyValueStorage, type StoredValue } from './keyValueStorage';
 import { findMatchingRule } from './matchPolicy';
 
-const MAX_RECENT_BLOCK_COUNT = 50;
+/** `BLOCK_LOG_CAPACITY` in BlockLog.kt. */
+const MAX_RECENT_BLOCK_COUNT = 500;
 
 interface WatcherServices {
   activityManager: FakeActivityManager;

@@ -1,5 +1,5 @@
 import { createStoredKiosk } from '../createStoredKiosk';
-import { createFakeDevice, type FakeDevice } from '../device';
+import { createFakeDevice, createMemoryStorage, type FakeDevice } from '../device';
 import { browserDocumentProvider } from './browserDocumentProvider';
 import type { PreviewSeed } from './PreviewSeed';
 import { SCENARIOS, takeScenarioName } from './scenarios';
@@ -12,7 +12,7 @@ export function createPreviewDevice(): FakeDevice {
   if (seed !== null) {
     localStorage.clear();
   }
-  const { kiosk, status, ...initialState } = seed ?? {};
+  const { kiosk, status, isBenchmark, ...initialState } = seed ?? {};
   return createFakeDevice({
     ...(kiosk && createStoredKiosk(kiosk)),
     ...initialState,
@@ -21,7 +21,7 @@ export function createPreviewDevice(): FakeDevice {
       ...status,
     },
     packages: window.previewSeed?.packages,
-    storage: localStorage,
+    storage: isBenchmark ? createMemoryStorage() : localStorage,
     documentProvider: browserDocumentProvider,
   });
 }
