@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { BORDER_WIDTH, useColors } from '../../shared/theme';
 import { Glyph } from '../../shared/ui';
@@ -9,7 +9,7 @@ interface Props {
   size?: number;
 }
 
-export function AppIcon({ packageName, size = 40 }: Props): ReactElement {
+export const AppIcon = memo(function AppIconView({ packageName, size = 40 }: Props): ReactElement {
   const colors = useColors();
   const details = useAppDetails(packageName);
   const frame = { width: size, height: size };
@@ -27,7 +27,7 @@ export function AppIcon({ packageName, size = 40 }: Props): ReactElement {
       {details !== undefined && <Glyph name="apps" size={size * 0.55} tone="secondaryText" />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   placeholder: { alignItems: 'center', justifyContent: 'center' },

@@ -1,3 +1,4 @@
 export * from './AppIcon';
+export * from './areAppListsEqual';
 export * from './installedAppsSlice';
 export * from './useAppDetails';

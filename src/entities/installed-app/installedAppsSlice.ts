@@ -4,6 +4,7 @@ import { isProtectedPackage } from '../../shared/android-packages';
 import { tryOperation } from '../../shared/lib';
 import type { InstalledApp } from '../../shared/platform';
 import type { AppThunk } from '../../shared/state';
+import { areAppListsEqual } from './areAppListsEqual';
 
 interface InstalledAppsState {
   /** Apps with their icons, loaded on demand. Null means not installed; no key means not loaded. */
@@ -70,11 +71,16 @@ export function loadAppDetails(packageNames: string[]): AppThunk {
 
 /** Keeps the last known catalog if the read fails. */
 export function loadAppCatalog(): AppThunk {
-  return async (dispatch, _getState, { kioskNative }) => {
+  return async (dispatch, getState, { kioskNative }) => {
     dispatch(setHasCatalogFailed(false));
     const isLoaded = await tryOperation('getInstalledApps', async () => {
       const apps = await kioskNative.getInstalledApps({ includeIcons: false });
-      dispatch(setCatalog(apps.filter(app => !isProtectedPackage(app.packageName))));
+      const catalog = apps.filter(app => !isProtectedPackage(app.packageName));
+      const lastCatalog = selectAppCatalog(getState());
+      // An unchanged catalog keeps its identity, so that it is not sorted and rendered again.
+      if (lastCatalog === null || !areAppListsEqual(lastCatalog, catalog)) {
+        dispatch(setCatalog(catalog));
+      }
     });
     dispatch(setHasCatalogFailed(!isLoaded));
   };

@@ -2,15 +2,13 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
-import { selectDrafts } from '../../entities/kiosk-settings';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { ActionButton, Banner, Inset, LoadingMessage, StatusMessage } from '../../shared/ui';
 import { EditorPage } from '../../widgets/editor-page';
 import { applyDraft, buildAppEntries } from './appEntries';
 import { AppList } from './AppList';
-
-const EMPTY_DRAFT = {};
+import { selectDraft } from './selectDraft';
 
 export function AllowedAppsPage(): ReactElement {
   const { t, i18n } = useTranslation();
@@ -19,7 +17,7 @@ export function AllowedAppsPage(): ReactElement {
   const catalog = useAppSelector(selectAppCatalog);
   const hasLoadFailed = useAppSelector(state => state.installedApps.hasCatalogFailed);
   const allowedApps = useAppSelector(selectAllowedApps);
-  const draft = useAppSelector(state => selectDrafts(state).allowedApps ?? EMPTY_DRAFT);
+  const draft = useAppSelector(selectDraft);
   const entries = useMemo(
     () => buildAppEntries(catalog ?? [], allowedApps, i18n.language),
     [catalog, allowedApps, i18n.language],

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import {
   GlyphButton,
   Inset,
@@ -22,6 +22,14 @@ import { AppRow } from './AppRow';
 interface Props {
   entries: AppEntry[];
   draft: Record<string, boolean>;
+}
+
+function getRowKey(entry: AppEntry): string {
+  return entry.packageName;
+}
+
+function renderRow({ item }: ListRenderItemInfo<AppEntry>): ReactElement {
+  return <AppRow entry={item} />;
 }
 
 export function AppList({ entries, draft }: Props): ReactElement {
@@ -64,16 +72,21 @@ export function AppList({ entries, draft }: Props): ReactElement {
     </Inset>
   );
 
-  const emptyMessage =
-    deferredQuery.trim() === '' ? (
-      <StatusMessage glyph="apps" title={t(`allowedApps.empty.${filter}`)} />
-    ) : (
-      <StatusMessage
-        glyph="noResults"
-        title={t('allowedApps.noResults')}
-        message={t('allowedApps.noResultsMessage')}
-      />
-    );
+  const isSearching = deferredQuery.trim() !== '';
+  // FlatList renders again only if a prop changes, which a keystroke or a toggle need not cause.
+  const emptyMessage = useMemo(
+    () =>
+      isSearching ? (
+        <StatusMessage
+          glyph="noResults"
+          title={t('allowedApps.noResults')}
+          message={t('allowedApps.noResultsMessage')}
+        />
+      ) : (
+        <StatusMessage glyph="apps" title={t(`allowedApps.empty.${filter}`)} />
+      ),
+    [filter, isSearching, t],
+  );
 
   // On a short screen the controls scroll away, to leave room for the rows.
   return (
@@ -81,12 +94,11 @@ export function AppList({ entries, draft }: Props): ReactElement {
       {isTall && controls}
       <FlatList
         data={rows}
-        extraData={draft}
-        keyExtractor={entry => entry.packageName}
-        renderItem={({ item }) => <AppRow entry={item} isAllowed={isAllowedInDraft(item, draft)} />}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
         ListHeaderComponent={isTall ? null : controls}
         ListEmptyComponent={emptyMessage}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -6,7 +6,8 @@ import { AppIcon } from '../../entities/installed-app';
 import { toggleDraftEntry } from '../../entities/kiosk-settings';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { Tag, ToggleRow } from '../../shared/ui';
-import type { AppEntry } from './appEntries';
+import { isAllowedInDraft, type AppEntry } from './appEntries';
+import { selectDraft } from './selectDraft';
 
 function selectOpensWithoutTile(state: RootState, packageName: string): boolean {
   return (
@@ -17,15 +18,11 @@ function selectOpensWithoutTile(state: RootState, packageName: string): boolean 
   );
 }
 
-interface Props {
-  entry: AppEntry;
-  isAllowed: boolean;
-}
-
-export const AppRow = memo(function AppRowView({ entry, isAllowed }: Props): ReactElement {
+export const AppRow = memo(function AppRowView({ entry }: { entry: AppEntry }): ReactElement {
   const { packageName, label, isMissing } = entry;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isAllowed = useAppSelector(state => isAllowedInDraft(entry, selectDraft(state)));
   const opensWithoutTile = useAppSelector(state => selectOpensWithoutTile(state, packageName));
   const installedTag = opensWithoutTile && !isAllowed ? t('allowedApps.noTile') : undefined;
   const tagText = isMissing ? t('allowedApps.missing') : installedTag;

@@ -12,12 +12,15 @@ export interface AppEntry extends AppReference {
 
 type Draft = Record<string, boolean>;
 
+const ASCII_PATTERN = /^[\n -~]*$/;
+
 /** Ignores case and accents. */
 function normalizeForSearch(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
+  const lowerCaseText = text.toLowerCase();
+  // On Android, Hermes calls into Java for each `normalize`.
+  return ASCII_PATTERN.test(text)
+    ? lowerCaseText
+    : lowerCaseText.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
 }
 
 /** Returns the installed apps and the allowed ones that are missing, sorted for `locale`. */

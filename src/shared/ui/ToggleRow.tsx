@@ -1,23 +1,39 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { BORDER_WIDTH, SHORT_SPRING, useColors } from '../theme';
 import { PressableRow, type PressableRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 22;
 
+/** Mounts at the opposite end and slides from there. */
+function SlidingThumb({ isOn, color }: { isOn: boolean; color: string }): ReactElement {
+  const offset = useSharedValue(isOn ? 0 : THUMB_TRAVEL);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  useEffect(() => offset.set(withSpring(isOn ? THUMB_TRAVEL : 0, SHORT_SPRING)), [isOn, offset]);
+  return <Animated.View style={[styles.thumb, { backgroundColor: color }, position]} />;
+}
+
+/** The thumb is a plain view until `isOn` changes, because an animated one is slow to mount. */
 function ToggleIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const colors = useColors();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SHORT_SPRING) }],
-  }));
+  const [wasInitiallyOn] = useState(isOn);
+  const [hasChanged, setHasChanged] = useState(false);
+  if (!hasChanged && isOn !== wasInitiallyOn) {
+    setHasChanged(true);
+  }
+
   const trackColors = isOn
     ? { borderColor: colors.foreground, backgroundColor: colors.foreground }
     : { borderColor: colors.secondaryText };
-  const thumbColor = { backgroundColor: isOn ? colors.background : colors.secondaryText };
+  const thumbColor = isOn ? colors.background : colors.secondaryText;
   return (
     <View style={[styles.track, trackColors]}>
-      <Animated.View style={[styles.thumb, thumbColor, thumbPosition]} />
+      {hasChanged ? (
+        <SlidingThumb isOn={isOn} color={thumbColor} />
+      ) : (
+        <View style={[styles.thumb, { backgroundColor: thumbColor }, isOn && styles.thumbOn]} />
+      )}
     </View>
   );
 }
@@ -31,4 +47,5 @@ export function ToggleRow(props: PressableRowProps & { isChecked: boolean }): Re
 const styles = StyleSheet.create({
   track: { width: 52, height: 30, padding: 3, borderRadius: 15, borderWidth: BORDER_WIDTH },
   thumb: { width: 20, height: 20, borderRadius: 10 },
+  thumbOn: { transform: [{ translateX: THUMB_TRAVEL }] },
 });
