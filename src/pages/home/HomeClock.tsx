@@ -13,7 +13,11 @@ function useCurrentMinute(): number {
   const { clock } = useDependencies();
   const [epochMs, setEpochMs] = useState(() => clock.getEpochMs());
 
-  useKioskEvent('visibilityChanged', () => setEpochMs(clock.getEpochMs()));
+  useKioskEvent('visibilityChanged', ({ isVisible }) => {
+    if (isVisible) {
+      setEpochMs(clock.getEpochMs());
+    }
+  });
   useEffect(() => {
     const timer = setTimeout(
       () => setEpochMs(clock.getEpochMs()),
@@ -27,7 +31,7 @@ function useCurrentMinute(): number {
 
 export function HomeClock(): ReactElement {
   const { i18n } = useTranslation();
-  const { uses24HourClock } = useAppSelector(selectDeviceStatus);
+  const uses24HourClock = useAppSelector(state => selectDeviceStatus(state).uses24HourClock);
   const epochMs = useCurrentMinute();
   const { digits, dayPeriod } = formatClockTime(epochMs, i18n.language, uses24HourClock);
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { areAppListsEqual } from '../../entities/installed-app';
 import { selectPreferences } from '../../entities/kiosk-settings';
 import { selectTiles } from '../../features/launch-app';
 import { useAppSelector } from '../../shared/state';
@@ -18,7 +19,8 @@ export function HomePage(): ReactElement {
   const insets = useSafeAreaInsets();
   const { isShortLandscape, isTablet } = useWindowLayout();
   const { tileSize, showLabels } = useAppSelector(selectPreferences);
-  const tiles = useAppSelector(selectTiles);
+  // Home stays mounted under the lists that load other apps' icons, which recompute the tiles.
+  const tiles = useAppSelector(selectTiles, areAppListsEqual);
   const isLoading = useAppSelector(state => !state.installedApps.areTilesSettled);
 
   const buttonsWidth = isShortLandscape ? BUTTON_COLUMN_WIDTH : 0;

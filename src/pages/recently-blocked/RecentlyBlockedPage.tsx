@@ -55,6 +55,7 @@ export function RecentlyBlockedPage({ navigation }: PageProps<'RecentlyBlocked'>
         ListEmptyComponent={renderPlaceholder()}
         ListFooterComponent={AllowanceList}
         initialNumToRender={6}
+        windowSize={5}
         contentContainerStyle={styles.content}
       />
     </Page>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { selectAllowedApps } from '../../entities/allowed-app';
 import { selectFeatures } from '../../entities/device-feature';
 import { selectDrafts, selectPreferences } from '../../entities/kiosk-settings';
@@ -12,7 +13,8 @@ export function AppsSection(): ReactElement {
   const navigation = useNavigation();
   const allowedCount = useAppSelector(selectAllowedApps).length;
   const { showLabels } = useAppSelector(selectPreferences);
-  const drafts = useAppSelector(selectDrafts);
+  // Only the names, so that each edit in an editor above Settings does not render this section.
+  const draftNames = useAppSelector(state => Object.keys(selectDrafts(state)), shallowEqual);
   const featureNames = useAppSelector(selectFeatures)
     .filter(feature => feature.allowed)
     .map(feature => t(`features.names.${feature.id}`));
@@ -29,21 +31,21 @@ export function AppsSection(): ReactElement {
         glyph="apps"
         title={t('allowedApps.title')}
         detail={t('settings.allowedCount', { count: allowedCount })}
-        {...(drafts.allowedApps && unsavedDetail)}
+        {...(draftNames.includes('allowedApps') && unsavedDetail)}
         onPress={() => navigation.navigate('AllowedApps')}
       />
       <LinkRow
         glyph="arrange"
         title={t('arrange.title')}
         detail={showLabels ? t('settings.labelsShown') : t('settings.labelsHidden')}
-        {...(drafts.arrangement && unsavedDetail)}
+        {...(draftNames.includes('arrangement') && unsavedDetail)}
         onPress={() => navigation.navigate('ArrangeApps')}
       />
       <LinkRow
         glyph="camera"
         title={t('features.title')}
         detail={featureNames.join(', ') || t('settings.noFeatures')}
-        {...(drafts.features && unsavedDetail)}
+        {...(draftNames.includes('features') && unsavedDetail)}
         onPress={() => navigation.navigate('DeviceFeatures')}
       />
       <LinkRow
