@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { isSetupComplete, selectDeviceStatus } from '../../entities/device-status';
 import { AutoRelock, selectCanRelockAskForPin } from '../../features/lock-kiosk';
 import { tryOperation } from '../../shared/lib';
@@ -12,8 +12,8 @@ import { useDependencies } from '../../shared/platform';
 import { useAppSelector } from '../../shared/state';
 import { useColors } from '../../shared/theme';
 import { RootStack } from './RootStack';
-import { isSecureRoute } from './secureRoutes';
 import { useBlockRouting } from './useBlockRouting';
+import { useIsOnSecureRoute } from './useIsOnSecureRoute';
 import { useLauncherRouting } from './useLauncherRouting';
 
 function selectNeedsChecklist(state: RootState): boolean {
@@ -25,7 +25,7 @@ export function RootNavigator(): ReactElement {
   const { kioskNative } = useDependencies();
   const navigation = useNavigationContainerRef<RouteParams>();
   const needsChecklist = useAppSelector(selectNeedsChecklist);
-  const [isOnSecureRoute, setIsOnSecureRoute] = useState(false);
+  const isOnSecureRoute = useIsOnSecureRoute(navigation);
   // A dialog copies the window's secure flag when it opens, so the flag is set beforehand.
   const isSecure = useAppSelector(selectCanRelockAskForPin) || isOnSecureRoute;
   useLauncherRouting(navigation);
@@ -50,7 +50,6 @@ export function RootNavigator(): ReactElement {
       theme={theme}
       // Home is always the first route, so going back from any other ends there.
       initialState={{ routes: [{ name: 'Home' }, ...(needsChecklist ? [{ name: 'Setup' }] : [])] }}
-      onStateChange={() => setIsOnSecureRoute(isSecureRoute(navigation.getCurrentRoute()?.name))}
     >
       <AutoRelock>
         <RootStack />
