@@ -1,16 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { Inset, StatusMessage, useWindowLayout } from '../../shared/ui';
 import {
-  GlyphButton,
-  Inset,
-  SegmentedControl,
-  StatusMessage,
-  TextField,
-  useWindowLayout,
-} from '../../shared/ui';
-import {
-  APP_FILTERS,
   filterAppEntries,
   isAllowedInDraft,
   searchAppEntries,
@@ -18,6 +10,7 @@ import {
   type AppFilter,
 } from './appEntries';
 import { AppRow } from './AppRow';
+import { FilterControl, SearchField } from './ListControls';
 
 interface Props {
   entries: AppEntry[];
@@ -42,31 +35,14 @@ export function AppList({ entries, draft }: Props): ReactElement {
   const matches = useMemo(() => searchAppEntries(entries, deferredQuery), [entries, deferredQuery]);
   const rows = useMemo(() => filterAppEntries(matches, filter, draft), [matches, filter, draft]);
   const allowedCount = matches.filter(entry => isAllowedInDraft(entry, draft)).length;
-  const counts = {
-    all: matches.length,
-    allowed: allowedCount,
-    blocked: matches.length - allowedCount,
-  };
 
-  const clearButton = (
-    <GlyphButton glyph="close" label={t('allowedApps.clearSearch')} onPress={() => setQuery('')} />
-  );
   const controls = (
     <Inset gap={8}>
-      <TextField
-        label={t('allowedApps.search')}
-        inlineGlyph="search"
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        trailing={query === '' ? undefined : clearButton}
-      />
-      <SegmentedControl
-        label={t('allowedApps.filter')}
-        values={APP_FILTERS}
-        selectedValue={filter}
-        getLabel={value => t(`allowedApps.filters.${value}`, { appCount: counts[value] })}
+      <SearchField query={query} onChange={setQuery} />
+      <FilterControl
+        filter={filter}
+        matchCount={matches.length}
+        allowedCount={allowedCount}
         onSelect={setFilter}
       />
     </Inset>
