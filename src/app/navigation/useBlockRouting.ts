@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 import { selectIsLocked } from '../../entities/kiosk-settings';
@@ -24,7 +25,16 @@ export function useBlockRouting(navigation: RootNavigation): void {
     const isRepeat = route?.name === 'Block' && route.params.packageName === packageName;
     const hostPackageName =
       selectActivePackageName(state) ?? (isRepeat ? route.params.hostPackageName : null);
-    navigation.navigate('Block', { packageName, hostPackageName, isStillVisible });
+    const params = { packageName, hostPackageName, isStillVisible };
+    // React Navigation retains an entry for every route key that it has seen, so blocks share one.
+    const blockRoute = { key: 'Block', name: 'Block', params };
+    navigation.dispatch(stack =>
+      CommonActions.reset({
+        ...stack,
+        index: 1,
+        routes: [...stack.routes.slice(0, 1), blockRoute],
+      }),
+    );
   }
 
   useKioskEvent('foreground', event => {
