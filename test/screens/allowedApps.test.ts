@@ -10,6 +10,7 @@ import {
   type FakeDevice,
   type FakePackage,
 } from '../../dev/device';
+import { createFilters } from '../../dev/device/fixtures/intentFilters';
 import { actOnDevice, advanceSeconds, spyOnWarnings } from '../renderApp';
 import {
   BLOCK_TITLE,
@@ -68,6 +69,17 @@ describe('list', () => {
     await enterText('Search apps', label);
 
     expect(screen.getByText('No apps match.')).toBeOnTheScreen();
+  });
+
+  it("never offers a vendor's own settings app", async () => {
+    const packageName = 'com.example.vendor.settings';
+    const intentFilters = createFilters(`${packageName}.MainActivity`, 'settings');
+    const settingsApp = { packageName, label: 'Setup', isSystem: true, intentFilters };
+
+    await renderAllowedApps({ packages: [NOTES, settingsApp], allowedApps: [] });
+
+    expect(screen.queryByRole('switch', { name: 'Setup' })).not.toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: 'Notes' })).toBeOnTheScreen();
   });
 
   it('renders only the first rows of 400 apps', async () => {

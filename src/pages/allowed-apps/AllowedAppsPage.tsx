@@ -1,6 +1,8 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
+import { selectSettingsPackages } from '../../entities/device-feature';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
@@ -18,10 +20,11 @@ export function AllowedAppsPage(): ReactElement {
   const hasLoadFailed = useAppSelector(state => state.installedApps.hasCatalogFailed);
   const allowedApps = useAppSelector(selectAllowedApps);
   const draft = useAppSelector(selectDraft);
-  const entries = useMemo(
-    () => buildAppEntries(catalog ?? [], allowedApps, i18n.language),
-    [catalog, allowedApps, i18n.language],
-  );
+  const settingsPackages = useAppSelector(selectSettingsPackages, shallowEqual);
+  const entries = useMemo(() => {
+    const offeredApps = (catalog ?? []).filter(app => !settingsPackages.includes(app.packageName));
+    return buildAppEntries(offeredApps, allowedApps, i18n.language);
+  }, [catalog, settingsPackages, allowedApps, i18n.language]);
 
   useEffect(() => {
     void dispatch(loadAppCatalog());
