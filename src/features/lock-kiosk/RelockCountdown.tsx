@@ -1,9 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PinConfirmationForm } from '../../entities/pin';
-import { formatCountdown } from '../../shared/i18n';
 import { useAppDispatch } from '../../shared/state';
-import { ActionButton, AppText, Dialog } from '../../shared/ui';
+import { ActionButton, Countdown, Dialog } from '../../shared/ui';
 import { relockKiosk } from './lockKiosk';
 
 const COUNTDOWN_SECONDS = 30;
@@ -38,9 +37,7 @@ export function RelockCountdown({ isVisible, requiresPin, onKeepEditing }: Props
       dismissLabel={t('relock.lockNow')}
       onDismiss={() => void dispatch(relockKiosk())}
     >
-      <AppText role="timer" aria-live="polite" variant="digits" isCentered>
-        {formatCountdown(secondsLeft)}
-      </AppText>
+      <Countdown seconds={secondsLeft} />
       {requiresPin ? (
         <PinConfirmationForm submitLabel={t('common.keepEditing')} onConfirmed={onKeepEditing} />
       ) : (

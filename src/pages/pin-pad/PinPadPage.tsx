@@ -10,12 +10,18 @@ import {
 } from '../../entities/pin';
 import { EmergencyCallButton } from '../../features/call-emergency';
 import { unlockWithPin, useUnlockEffect } from '../../features/unlock-kiosk';
-import { formatCountdown } from '../../shared/i18n';
 import { useAsyncAction } from '../../shared/lib';
 import type { PageProps } from '../../shared/navigation';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch } from '../../shared/state';
-import { AppText, Glyph, PromptPage, TextButton, useWindowLayout } from '../../shared/ui';
+import {
+  AppText,
+  Countdown,
+  Glyph,
+  PromptPage,
+  TextButton,
+  useWindowLayout,
+} from '../../shared/ui';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 import { useLongAbsenceEffect } from './useLongAbsenceEffect';
@@ -78,9 +84,7 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
         {isLockedOut ? t('pinPad.waitTitle') : t('pinPad.title')}
       </AppText>
       {isLockedOut ? (
-        <AppText role="timer" aria-live="polite" variant="digits">
-          {formatCountdown(lockoutSeconds)}
-        </AppText>
+        <Countdown seconds={lockoutSeconds} />
       ) : (
         <PinDots digitCount={pin.length} rejectionCount={rejectionCount} />
       )}

@@ -4,6 +4,7 @@ export * from './AppText';
 export * from './Banner';
 export * from './CheckMark';
 export * from './CommandText';
+export * from './Countdown';
 export * from './Dialog';
 export * from './ErrorText';
 export * from './FlatPressable';
