@@ -1,14 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { exportConfig } from '../../features/transfer-config';
+import { exportConfig, ImportConfigRow } from '../../features/transfer-config';
 import { useAsyncAction } from '../../shared/lib';
 import { useAppDispatch } from '../../shared/state';
 import { LinkRow, SectionLabel, useToast } from '../../shared/ui';
 
 export function ConfigSection(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
@@ -30,12 +28,7 @@ export function ConfigSection(): ReactElement {
         detail={t('settings.exportDetail')}
         onPress={exportFile.run}
       />
-      <LinkRow
-        glyph="import"
-        title={t('settings.import')}
-        detail={t('settings.importDetail')}
-        onPress={() => navigation.navigate('ImportConfig')}
-      />
+      <ImportConfigRow />
     </>
   );
 }

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { ANDROID_10, countMetRequirements, selectDeviceStatus } from '../../entities/device-status';
 import { markSetupSeen, selectIsLocked } from '../../entities/kiosk-settings';
 import { selectIsDefaultPin } from '../../entities/pin';
+import { ImportConfigRow } from '../../features/transfer-config';
 import type { PageProps } from '../../shared/navigation';
 import { applyChanges, useAppDispatch, useAppSelector } from '../../shared/state';
-import { ActionButton, AppText, Banner, Inset, LinkRow, Page, SectionLabel } from '../../shared/ui';
+import { ActionButton, AppText, Banner, Inset, Page, SectionLabel } from '../../shared/ui';
 import { EnforcementNotice } from '../../widgets/enforcement-notice';
 import { DeviceNotices, FaultNotices } from './DeviceNotices';
 import { SetupProgress } from './SetupProgress';
@@ -66,12 +67,7 @@ export function SetupPage({ navigation, route }: PageProps<'Setup'>): ReactEleme
       {isFirstRun && !isLocked && (
         <>
           <SectionLabel text={t('setup.importSection')} />
-          <LinkRow
-            glyph="import"
-            title={t('settings.import')}
-            detail={t('settings.importDetail')}
-            onPress={() => navigation.navigate('ImportConfig')}
-          />
+          <ImportConfigRow />
         </>
       )}
     </Page>
