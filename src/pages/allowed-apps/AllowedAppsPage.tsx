@@ -1,6 +1,6 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
 import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
 import { selectSettingsPackages } from '../../entities/device-feature';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
@@ -12,14 +12,14 @@ import { applyDraft, buildAppEntries } from './appEntries';
 import { AppList } from './AppList';
 import { selectDraft } from './selectDraft';
 
-export function AllowedAppsPage(): ReactElement {
+const AppEditor = memo(function AppEditorView({ draft }: { draft: Record<string, boolean> }) {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const { clock } = useDependencies();
   const catalog = useAppSelector(selectAppCatalog);
   const hasLoadFailed = useAppSelector(state => state.installedApps.hasCatalogFailed);
   const allowedApps = useAppSelector(selectAllowedApps);
-  const draft = useAppSelector(selectDraft);
   const settingsPackages = useAppSelector(selectSettingsPackages, shallowEqual);
   const entries = useMemo(() => {
     const offeredApps = (catalog ?? []).filter(app => !settingsPackages.includes(app.packageName));
@@ -46,7 +46,7 @@ export function AllowedAppsPage(): ReactElement {
       changeCount={Object.keys(draft).length}
       buildSaveActions={() => [
         setAllowedApps({
-          apps: applyDraft(allowedApps, entries, draft),
+          apps: applyDraft(allowedApps, entries, selectDraft(store.getState())),
           epochMs: clock.getEpochMs(),
         }),
       ]}
@@ -60,4 +60,9 @@ export function AllowedAppsPage(): ReactElement {
       {catalog === null ? placeholder : <AppList entries={entries} draft={draft} />}
     </EditorPage>
   );
+});
+
+/** A toggled row reads the draft itself and paints first. The counts follow; saving does not lag. */
+export function AllowedAppsPage(): ReactElement {
+  return <AppEditor draft={useDeferredValue(useAppSelector(selectDraft))} />;
 }
