@@ -61,7 +61,7 @@ export function selectFeatures(state: RootState): DeviceFeature[] {
   return state.deviceFeatures.features;
 }
 
-/** The packages that provide system settings on this device, a vendor's own included. */
-export function selectSettingsPackages(state: RootState): string[] {
-  return selectFeatures(state).find(feature => feature.id === 'settings')?.packages ?? [];
+/** The packages that provide the feature on this device, a vendor's own included. */
+export function selectFeaturePackages(state: RootState, featureId: FeatureId): string[] {
+  return selectFeatures(state).find(feature => feature.id === featureId)?.packages ?? [];
 }

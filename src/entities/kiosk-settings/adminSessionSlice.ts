@@ -59,6 +59,10 @@ export function selectDrafts(state: RootState): Drafts {
   return state.adminSession.drafts;
 }
 
+export function selectHasUnsavedEdits(state: RootState): boolean {
+  return Object.keys(selectDrafts(state)).length > 0;
+}
+
 export function selectCanResetPin(state: RootState): boolean {
   return state.adminSession.canResetPin;
 }

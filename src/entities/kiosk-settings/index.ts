@@ -1,4 +1,5 @@
 export * from './adminSessionSlice';
+export * from './getRelockLabel';
 export * from './preferencesSlice';
 export * from './settingsSlice';
 export * from './useFormDraft';

@@ -1,7 +1,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { selectDrafts, selectRelockTimeoutMs } from '../../entities/kiosk-settings';
+import {
+  selectDrafts,
+  selectHasUnsavedEdits,
+  selectRelockTimeoutMs,
+} from '../../entities/kiosk-settings';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { relockKiosk } from './lockKiosk';
 import { RelockCountdown } from './RelockCountdown';
@@ -9,7 +13,7 @@ import { useIdleTimeout } from './useIdleTimeout';
 
 /** True while an expired timeout would show the countdown, which can ask for the PIN. */
 export function selectCanRelockAskForPin(state: RootState): boolean {
-  return selectRelockTimeoutMs(state) !== null && Object.keys(selectDrafts(state)).length > 0;
+  return selectRelockTimeoutMs(state) !== null && selectHasUnsavedEdits(state);
 }
 
 /** Locks the kiosk after the chosen time without activity in `children`. */
@@ -19,7 +23,7 @@ export function AutoRelock({ children }: { children: ReactNode }): ReactElement 
   const drafts = useAppSelector(selectDrafts);
   const timeoutMs = useAppSelector(selectRelockTimeoutMs);
   const { expiry, isVisible, recordActivity, restartTimeout } = useIdleTimeout(timeoutMs);
-  const hasUnsavedEdits = Object.keys(drafts).length > 0;
+  const hasUnsavedEdits = useAppSelector(selectHasUnsavedEdits);
 
   // TalkBack and keyboards produce no touches, so edits and navigation count as activity too.
   useEffect(recordActivity, [drafts, recordActivity]);

@@ -2,7 +2,7 @@ import { memo, useDeferredValue, useEffect, useMemo, type ReactElement } from 'r
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useStore } from 'react-redux';
 import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
-import { selectSettingsPackages } from '../../entities/device-feature';
+import { selectFeaturePackages } from '../../entities/device-feature';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
@@ -20,7 +20,10 @@ const AppEditor = memo(function AppEditorView({ draft }: { draft: Record<string,
   const catalog = useAppSelector(selectAppCatalog);
   const hasLoadFailed = useAppSelector(state => state.installedApps.hasCatalogFailed);
   const allowedApps = useAppSelector(selectAllowedApps);
-  const settingsPackages = useAppSelector(selectSettingsPackages, shallowEqual);
+  const settingsPackages = useAppSelector(
+    state => selectFeaturePackages(state, 'settings'),
+    shallowEqual,
+  );
   const entries = useMemo(() => {
     const offeredApps = (catalog ?? []).filter(app => !settingsPackages.includes(app.packageName));
     return buildAppEntries(offeredApps, allowedApps, i18n.language);

@@ -8,7 +8,7 @@ import {
   type ConfigReview,
 } from '../../features/transfer-config';
 import { useAsyncAction } from '../../shared/lib';
-import type { PageProps } from '../../shared/navigation';
+import { useClosePage, type PageProps } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/state';
 import { ActionButton, LoadingMessage, Page, StatusMessage, useToast } from '../../shared/ui';
 import { ChangeList } from './ChangeList';
@@ -16,19 +16,14 @@ import { ChangeList } from './ChangeList';
 export function ImportConfigPage({ navigation }: PageProps<'ImportConfig'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const closePage = useClosePage();
   const showToast = useToast();
   const [file, setFile] = useState<{ review: ConfigReview } | { error: ConfigError } | null>(null);
-
-  function leavePage(): void {
-    if (navigation.isFocused()) {
-      navigation.pop();
-    }
-  }
 
   const pickFile = useAsyncAction(async () => {
     const pick = await dispatch(pickConfig());
     if (pick === 'cancelled') {
-      leavePage();
+      closePage();
     } else {
       setFile(pick);
     }
@@ -39,7 +34,7 @@ export function ImportConfigPage({ navigation }: PageProps<'ImportConfig'>): Rea
   const apply = useAsyncAction(async ({ config }: ConfigReview) => {
     if (await dispatch(applyConfig(config))) {
       showToast('success', t('importConfig.imported'));
-      leavePage();
+      closePage();
     } else {
       showToast('error', t('errors.saveFailed'));
     }

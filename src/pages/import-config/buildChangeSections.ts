@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { getAllowanceScope, type Allowance, type AppReference } from '../../entities/allowed-app';
-import type { Preferences } from '../../entities/kiosk-settings';
+import { getRelockLabel, type Preferences } from '../../entities/kiosk-settings';
 import type { ConfigReview } from '../../features/transfer-config';
-import { getLanguageLabel } from '../../shared/i18n';
+import { getLanguageLabel, getOnOffLabel } from '../../shared/i18n';
 import type { RowContentProps } from '../../shared/ui';
 
 export interface ChangeSection {
@@ -10,24 +10,18 @@ export interface ChangeSection {
   data: RowContentProps[];
 }
 
-function getOnOffLabel(t: TFunction, isOn: boolean): string {
-  return isOn ? t('common.on') : t('common.off');
-}
-
 function describePreferences(
   t: TFunction,
   preferences: Preferences,
 ): Record<keyof Preferences, RowContentProps> {
   const { showLabels, tileSize, theme, homeTitle, language, autoRelockMinutes } = preferences;
-  const relockDetail =
-    autoRelockMinutes > 0 ? t('relock.after', { count: autoRelockMinutes }) : t('common.off');
   return {
     showLabels: { title: t('arrange.showLabels'), detail: getOnOffLabel(t, showLabels) },
     tileSize: { title: t('appearance.tileSize'), detail: t(`appearance.tileSizes.${tileSize}`) },
     theme: { title: t('appearance.theme'), detail: t(`appearance.themes.${theme}`) },
     homeTitle: { title: t('appearance.homeTitle'), detail: homeTitle || t('common.none') },
     language: { title: t('language.title'), detail: getLanguageLabel(t, language) },
-    autoRelockMinutes: { title: t('relock.title'), detail: relockDetail },
+    autoRelockMinutes: { title: t('relock.title'), detail: getRelockLabel(t, autoRelockMinutes) },
     showWifiButton: {
       title: t('settings.wifiButton'),
       detail: getOnOffLabel(t, preferences.showWifiButton),

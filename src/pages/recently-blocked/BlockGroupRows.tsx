@@ -8,7 +8,7 @@ import {
   selectAllowedPackageNames,
   type Allowance,
 } from '../../entities/allowed-app';
-import { selectFeatures, type FeatureId } from '../../entities/device-feature';
+import { selectFeaturePackages } from '../../entities/device-feature';
 import { selectDeviceStatus } from '../../entities/device-status';
 import { AppIcon, useAppDetails } from '../../entities/installed-app';
 import {
@@ -55,15 +55,16 @@ export function BlockGroupRows({ group }: { group: BlockGroup }): ReactElement {
   const { t, i18n } = useTranslation();
   const label = useAppDetails(packageName)?.label ?? packageName;
   const { uses24HourClock } = useAppSelector(selectDeviceStatus);
-  const features = useAppSelector(selectFeatures);
+  const isSettingsApp = useAppSelector(state =>
+    selectFeaturePackages(state, 'settings').includes(packageName),
+  );
+  const isBrowser = useAppSelector(state =>
+    selectFeaturePackages(state, 'browser').includes(packageName),
+  );
   const hasTile = useAppSelector(selectAllowedPackageNames).includes(packageName);
   const allowedClassNames = useAppSelector(selectAllowances)
     .filter(allowance => allowance.packageName === packageName)
     .map(allowance => allowance.className);
-
-  function providesFeature(featureId: FeatureId): boolean {
-    return features.some(({ id, packages }) => id === featureId && packages.includes(packageName));
-  }
 
   const classNames = group.classNames.filter(className => CLASS_NAME_PATTERN.test(className));
   const isAppAllowed = hasTile || allowedClassNames.includes(null);
@@ -76,13 +77,13 @@ export function BlockGroupRows({ group }: { group: BlockGroup }): ReactElement {
         detail={t('blocked.summary', { count: blockCount, time })}
         leading={<AppIcon packageName={packageName} />}
       />
-      {isProtectedPackage(packageName) || providesFeature('settings') ? (
+      {isProtectedPackage(packageName) || isSettingsApp ? (
         <AppText variant="detail" tone="secondaryText" style={styles.options}>
           {t('blocked.protected')}
         </AppText>
       ) : (
         <View style={styles.options}>
-          {(providesFeature('browser') || classNames.some(isBrowserTabClass)) && (
+          {(isBrowser || classNames.some(isBrowserTabClass)) && (
             <AppText variant="detail" tone="warningText">
               {t('blocked.browserWarning')}
             </AppText>

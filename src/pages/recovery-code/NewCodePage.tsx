@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +7,7 @@ import { useFormDraft } from '../../entities/kiosk-settings';
 import { generateRecoveryCode, splitRecoveryCode } from '../../entities/pin';
 import { saveRecoveryCode } from '../../features/save-recovery-code';
 import { tryOperation, useAsyncAction } from '../../shared/lib';
+import { useClosePage } from '../../shared/navigation';
 import { useDependencies } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { BORDER_WIDTH, CORNER_RADIUS, useColors } from '../../shared/theme';
@@ -54,6 +55,7 @@ function CodeDisplay({ code }: { code: string }): ReactElement {
 export function NewCodePage(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closePage = useClosePage();
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const { kioskNative } = useDependencies();
@@ -74,9 +76,7 @@ export function NewCodePage(): ReactElement {
       return;
     }
     showToast('success', t('recoveryCode.saved'));
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.pop());
-    }
+    closePage();
   });
 
   const confirmButton = code !== null && (

@@ -9,9 +9,14 @@ import {
   REQUIREMENT_COUNT,
   selectDeviceStatus,
 } from '../../entities/device-status';
-import { selectCanResetPin, selectPreferences } from '../../entities/kiosk-settings';
+import {
+  getRelockLabel,
+  selectCanResetPin,
+  selectPreferences,
+} from '../../entities/kiosk-settings';
 import { selectHasRecoveryCode, selectIsDefaultPin } from '../../entities/pin';
 import { LockDialog, RelockPicker } from '../../features/lock-kiosk';
+import { getOnOffLabel } from '../../shared/i18n';
 import { useAppSelector } from '../../shared/state';
 import { Dialog, LinkRow, SectionLabel } from '../../shared/ui';
 
@@ -59,15 +64,13 @@ export function SecuritySection(): ReactElement {
       <LinkRow
         glyph="stopwatch"
         title={t('relock.title')}
-        detail={
-          autoRelockMinutes > 0 ? t('relock.after', { count: autoRelockMinutes }) : t('common.off')
-        }
+        detail={getRelockLabel(t, autoRelockMinutes)}
         onPress={() => setOpenDialog('relock')}
       />
       <LinkRow
         glyph="crown"
         title={t('owner.title')}
-        detail={isOwnerModeActive(status) ? t('common.on') : t('common.off')}
+        detail={getOnOffLabel(t, isOwnerModeActive(status))}
         onPress={() => navigation.navigate('DeviceOwner')}
       />
 

@@ -1,3 +1,4 @@
 export * from './createI18n';
 export * from './formatTime';
+export * from './getOnOffLabel';
 export * from './languages';

@@ -1,9 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { clearDraft, selectDrafts, type Drafts } from '../../entities/kiosk-settings';
 import { useAsyncAction } from '../../shared/lib';
+import { useClosePage } from '../../shared/navigation';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { ActionButton, Page, useSaveChanges, useToast } from '../../shared/ui';
 import { DiscardPrompt } from './DiscardPrompt';
@@ -29,6 +30,7 @@ export function EditorPage({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const closePage = useClosePage();
   const dispatch = useAppDispatch();
   const saveChanges = useSaveChanges();
   const showToast = useToast();
@@ -37,9 +39,7 @@ export function EditorPage({
   const save = useAsyncAction(async () => {
     if (await saveChanges(...buildSaveActions(), clearDraft(draftName))) {
       showToast('success', t('common.saved'));
-      if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.pop());
-      }
+      closePage();
     }
   });
 
