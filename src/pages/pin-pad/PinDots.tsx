@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -9,19 +9,21 @@ import Animated, {
 } from 'react-native-reanimated';
 import { MIN_PIN_LENGTH } from '../../entities/pin';
 import { BORDER_WIDTH, useColors } from '../../shared/theme';
+import type { PinEntry } from './createPinEntry';
 
 const SHAKE_OFFSETS = [-12, 12, -8, 8, 0];
 const SHAKE_STEP_MS = 55;
 
 interface Props {
-  digitCount: number;
+  entry: PinEntry;
   /** The dots shake each time this increases. */
   rejectionCount: number;
 }
 
-export function PinDots({ digitCount, rejectionCount }: Props): ReactElement {
+export function PinDots({ entry, rejectionCount }: Props): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const digitCount = useSyncExternalStore(entry.addListener, () => entry.getPin().length);
   const offset = useSharedValue(0);
   const shakeStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 

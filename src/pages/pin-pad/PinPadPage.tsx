@@ -1,9 +1,8 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   getPinFailureMessage,
-  MAX_PIN_LENGTH,
   MIN_PIN_LENGTH,
   useLockoutSeconds,
   type VerificationFailure,
@@ -22,6 +21,7 @@ import {
   TextButton,
   useWindowLayout,
 } from '../../shared/ui';
+import { createPinEntry } from './createPinEntry';
 import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 import { useLongAbsenceEffect } from './useLongAbsenceEffect';
@@ -32,7 +32,7 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
   const { haptics } = useDependencies();
   const { isTall, isShortLandscape } = useWindowLayout();
   const lockoutSeconds = useLockoutSeconds();
-  const [pin, setPin] = useState('');
+  const [entry] = useState(createPinEntry);
   const [failure, setFailure] = useState<VerificationFailure | 'tooShort' | null>(null);
   const [rejectionCount, setRejectionCount] = useState(0);
   const isLockedOut = lockoutSeconds > 0;
@@ -45,14 +45,10 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
     }
   });
 
-  useLongAbsenceEffect(() => setPin(''));
-
-  const appendDigit = useCallback(
-    (digit: string) => setPin(digits => (digits + digit).slice(0, MAX_PIN_LENGTH)),
-    [],
-  );
+  useLongAbsenceEffect(entry.clearPin);
 
   const submit = useAsyncAction(async () => {
+    const pin = entry.getPin();
     if (pin.length < MIN_PIN_LENGTH) {
       // An empty entry is the second tap of a double tap, and must not hide the first tap's result.
       setFailure(previous => (pin === '' && previous !== null ? previous : 'tooShort'));
@@ -60,7 +56,7 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
     }
     const verification = await dispatch(unlockWithPin(pin));
     if (verification.status !== 'correct') {
-      setPin('');
+      entry.clearPin();
       setFailure(verification);
       setRejectionCount(count => count + 1);
       haptics.signalError();
@@ -86,7 +82,7 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
       {isLockedOut ? (
         <Countdown seconds={lockoutSeconds} />
       ) : (
-        <PinDots digitCount={pin.length} rejectionCount={rejectionCount} />
+        <PinDots entry={entry} rejectionCount={rejectionCount} />
       )}
       <AppText
         aria-live="polite"
@@ -104,8 +100,8 @@ export function PinPadPage({ navigation, route }: PageProps<'PinPad'>): ReactEle
     <>
       <Keypad
         isDisabled={isLockedOut}
-        onDigit={appendDigit}
-        onDelete={() => setPin(digits => digits.slice(0, -1))}
+        onDigit={entry.appendDigit}
+        onDelete={entry.deleteDigit}
         onConfirm={submit.run}
       />
       {!isShortLandscape && links}
