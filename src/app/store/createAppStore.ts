@@ -15,6 +15,7 @@ export function createAppStore(dependencies: Dependencies): AppStore {
     enqueuePinTask: createTaskQueue(),
     saveAdminActions: actions => stateWriter.saveAdminActions(actions),
     applyActions: actions => stateWriter.applyActions(actions),
+    markStateWritten: () => stateWriter.markStateWritten(),
     syncEnforcement: () => syncEnforcement(),
   };
   const store = configureStore({

@@ -6,7 +6,7 @@ import type { ThunkServices } from '../../shared/state';
 import { reduceState } from './rootReducer';
 import { pickStoredState, serializeStateFile } from './stateFile';
 
-type StateWriter = Pick<ThunkServices, 'saveAdminActions' | 'applyActions'>;
+type StateWriter = Pick<ThunkServices, 'saveAdminActions' | 'applyActions' | 'markStateWritten'>;
 
 /** Every change to stored state goes through here: one at a time, and written before it shows. */
 export function createStateWriter(
@@ -31,6 +31,9 @@ export function createStateWriter(
   }
 
   return {
+    markStateWritten() {
+      writtenJson = JSON.stringify(pickStoredState(store.getState()));
+    },
     saveAdminActions: actions =>
       enqueueWrite(async () => {
         const isSaved = !selectIsLocked(store.getState()) && (await writeResultOf(actions));

@@ -31,7 +31,7 @@ function resetState(isFileDamaged: boolean): AppThunk {
 
 /** Rejects, with nothing overwritten, if storage cannot be read. */
 export function loadStoredState(): AppThunk {
-  return async (dispatch, getState, { stateStore, applyActions }) => {
+  return async (dispatch, getState, { stateStore, applyActions, markStateWritten }) => {
     const text = await stateStore.read();
     const storedState = text === null ? null : parseStateFile(text);
     if (storedState === null) {
@@ -39,6 +39,7 @@ export function loadStoredState(): AppThunk {
       return;
     }
     dispatch(restoreState(storedState));
+    markStateWritten();
     if (selectRelockTimeoutMs(getState()) !== null) {
       // The process that knew the time of the last activity is gone.
       await applyActions([markLocked()]);

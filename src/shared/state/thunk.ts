@@ -13,6 +13,8 @@ export interface ThunkServices extends Dependencies {
    * For changes that full storage must not prevent. The next successful write includes them.
    */
   applyActions: (actions: UnknownAction[]) => Promise<boolean>;
+  /** Records that the state file holds the current state, so that it is not written again. */
+  markStateWritten: () => void;
   /** Serializes everything that checks or changes the PIN, the recovery code or the mode. */
   enqueuePinTask: EnqueueTask;
   /** Resolves once the watcher and the device policy match the state, or to false on failure. */

@@ -91,3 +91,12 @@ it('does not write again for a change that changes nothing', async () => {
 
   expect(writeSpy).not.toHaveBeenCalled();
 });
+
+it('does not write an unchanged state file at start', async () => {
+  const { device } = await startStoredKiosk({ mode: 'LOCKED' });
+  device.clearCallLog();
+
+  await startStore(device);
+
+  expect(device.getCallLog('stateStore.write')).toEqual([]);
+});
