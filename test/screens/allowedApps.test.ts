@@ -172,6 +172,16 @@ describe('package changes', () => {
     expect(screen.getByRole('switch', { name: 'Camera' })).not.toBeChecked();
   });
 
+  it('show when the page is opened again', async () => {
+    const device = await renderAllowedApps();
+    await pressButton('Back');
+    await actOnDevice(() => device.installApp(CAMERA));
+
+    await pressButton('Allowed apps');
+
+    expect(getNamesByRole('switch')).toContain('Camera');
+  });
+
   it('mark an uninstalled allowed app as missing', async () => {
     const device = await renderAllowedApps();
 

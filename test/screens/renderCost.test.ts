@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { BROWSER, CALCULATOR, MAPS, NOTES } from '../../dev/device';
+import { BROWSER, CALCULATOR, CAMERA, MAPS, NOTES } from '../../dev/device';
 import { actOnDevice, renderApp } from '../renderApp';
-import { openActivity, pressButton, pressSwitch, renderSettingsRow } from '../userActions';
+import {
+  lockKiosk,
+  openActivity,
+  pressButton,
+  pressPinKeys,
+  pressSwitch,
+  renderPinPad,
+  renderSettingsRow,
+} from '../userActions';
 
 const PACKAGES = [CALCULATOR, NOTES, MAPS, BROWSER];
 
@@ -30,6 +38,29 @@ it('renders no row of Allowed apps if a reload finds the same apps', async () =>
   const labels = await getRenderedRowLabels(() => actOnDevice(() => device.installApp(BROWSER)));
 
   expect(labels).toEqual([]);
+});
+
+it('does not read the app list for a package change after Allowed apps is closed', async () => {
+  const device = await renderSettingsRow('Allowed apps', { packages: PACKAGES });
+  await pressButton('Back');
+  await lockKiosk();
+  device.clearCallLog();
+
+  await actOnDevice(() => device.installApp(CAMERA));
+
+  const fullReads = device
+    .getCallLog('getInstalledApps')
+    .filter(({ args }) => !args[0].packageNames);
+  expect(fullReads).toEqual([]);
+});
+
+it('does not render the keypad for an entered digit', async () => {
+  await renderPinPad();
+  const previousProps = screen.getByRole('button', { name: 'Confirm' }).props;
+
+  pressPinKeys('5');
+
+  expect(screen.getByRole('button', { name: 'Confirm' }).props).toBe(previousProps);
 });
 
 it('keeps one Home and one block screen mounted after repeated blocks', async () => {

@@ -1,13 +1,13 @@
 import { shallowEqual } from 'react-redux';
 import { selectAllowedPackageNames } from '../../entities/allowed-app';
 import { refreshDeviceStatus } from '../../entities/device-status';
-import { loadAppDetails, markTilesSettled, reloadPackage } from '../../entities/installed-app';
+import { loadAppDetails, markTilesSettled, reloadAppDetails } from '../../entities/installed-app';
 import { selectIsLocked, selectPreferences } from '../../entities/kiosk-settings';
 import { clearExpiredLockout, selectIsDefaultPin, storeDefaultPinRecord } from '../../entities/pin';
 import { trackActiveApp } from '../../features/launch-app';
 import { refreshFeatures } from '../../features/refresh-features';
 import { tryOperation } from '../../shared/lib';
-import type { KioskNative, Unsubscribe } from '../../shared/platform';
+import type { KioskNative, NativeAppearance, Unsubscribe } from '../../shared/platform';
 import { syncEnforcement, type AppThunk } from '../../shared/state';
 import { PALETTES } from '../../shared/theme';
 import type { AppStore } from './createAppStore';
@@ -28,16 +28,19 @@ function loadTiles(): AppThunk {
   };
 }
 
-/** Passes on what Android shows without JavaScript: the starting window and the notification. */
+/** What Android shows without JavaScript: the starting window and the notification. */
+function selectNativeAppearance(state: RootState): NativeAppearance {
+  const { theme, language } = selectPreferences(state);
+  return {
+    backgroundColor: theme === 'system' ? null : PALETTES[theme].background,
+    languageTag: language === 'system' ? null : language,
+  };
+}
+
 function saveNativeAppearance(): AppThunk {
   return async (_dispatch, getState, { kioskNative }) => {
-    const { theme, language } = selectPreferences(getState());
-    await tryOperation('setAppearance', () =>
-      kioskNative.setAppearance({
-        backgroundColor: theme === 'system' ? null : PALETTES[theme].background,
-        languageTag: language === 'system' ? null : language,
-      }),
-    );
+    const appearance = selectNativeAppearance(getState());
+    await tryOperation('setAppearance', () => kioskNative.setAppearance(appearance));
   };
 }
 
@@ -84,10 +87,10 @@ export function connectToDevice(store: AppStore, kioskNative: KioskNative): Unsu
     runOnChange(store, selectAllowedPackageNames, loadTiles()),
     runOnChange(store, selectPolicyInputs, syncEnforcement()),
     runOnChange(store, selectIsLocked, refreshFeatures()),
-    runOnChange(store, selectPreferences, saveNativeAppearance()),
+    runOnChange(store, selectNativeAppearance, saveNativeAppearance()),
     kioskNative.addListener('foreground', event => store.dispatch(trackActiveApp(event))),
     kioskNative.addListener('packageChanged', ({ packageName }) => {
-      void store.dispatch(reloadPackage(packageName));
+      void store.dispatch(reloadAppDetails(packageName));
       void store.dispatch(refreshFeatures());
     }),
     kioskNative.addListener('visibilityChanged', ({ isVisible }) => {

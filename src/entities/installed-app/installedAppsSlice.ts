@@ -86,15 +86,11 @@ export function loadAppCatalog(): AppThunk {
   };
 }
 
-/** Reloads whatever is in memory about a package that was installed, updated or removed. */
-export function reloadPackage(packageName: string): AppThunk {
+/** Reloads the details of a package that was installed, updated or removed, if they are loaded. */
+export function reloadAppDetails(packageName: string): AppThunk {
   return async (dispatch, getState) => {
-    const { details, catalog } = getState().installedApps;
-    if (details[packageName] !== undefined) {
+    if (getState().installedApps.details[packageName] !== undefined) {
       await dispatch(loadAppDetails([packageName]));
-    }
-    if (catalog !== null) {
-      await dispatch(loadAppCatalog());
     }
   };
 }

@@ -1,10 +1,10 @@
-import { memo, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useStore } from 'react-redux';
 import { selectAllowedApps, setAllowedApps } from '../../entities/allowed-app';
 import { selectFeaturePackages } from '../../entities/device-feature';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
-import { useDependencies } from '../../shared/platform';
+import { useDependencies, useKioskEvent } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
 import { ActionButton, Banner, Inset, LoadingMessage, StatusMessage } from '../../shared/ui';
 import { EditorPage } from '../../widgets/editor-page';
@@ -29,11 +29,11 @@ const AppEditor = memo(function AppEditorView({ draft }: { draft: Record<string,
     return buildAppEntries(offeredApps, allowedApps, i18n.language);
   }, [catalog, settingsPackages, allowedApps, i18n.language]);
 
-  useEffect(() => {
-    void dispatch(loadAppCatalog());
-  }, [dispatch]);
+  const loadCatalog = useCallback(() => void dispatch(loadAppCatalog()), [dispatch]);
+  useEffect(loadCatalog, [loadCatalog]);
+  useKioskEvent('packageChanged', loadCatalog);
 
-  const retry = { label: t('common.retry'), onPress: () => void dispatch(loadAppCatalog()) };
+  const retry = { label: t('common.retry'), onPress: loadCatalog };
   const placeholder = hasLoadFailed ? (
     <StatusMessage glyph="caution" title={t('allowedApps.loadFailed')}>
       <ActionButton variant="secondary" {...retry} />
