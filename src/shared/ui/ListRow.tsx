@@ -27,16 +27,23 @@ function RowContent({
   tag,
   trailing,
 }: RowContentProps): ReactElement {
+  const titleText = (
+    <AppText variant="rowTitle" numberOfLines={isTruncated ? 2 : undefined}>
+      {title}
+    </AppText>
+  );
   return (
     <>
       {glyph ? <Glyph name={glyph} size={28} /> : leading}
       <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={isTruncated ? 2 : undefined}>
-            {title}
-          </AppText>
-          {tag}
-        </View>
+        {tag ? (
+          <View style={styles.titleLine}>
+            {titleText}
+            {tag}
+          </View>
+        ) : (
+          titleText
+        )}
         {detail ? (
           <AppText
             variant="detail"

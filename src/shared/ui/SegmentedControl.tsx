@@ -27,11 +27,12 @@ export function SegmentedControl<Value extends string | number>({
     >
       {values.map(value => {
         const isSelected = value === selectedValue;
+        const valueLabel = getLabel(value);
         return (
           <Pressable
             key={value}
             role="radio"
-            aria-label={getLabel(value)}
+            aria-label={valueLabel}
             aria-checked={isSelected}
             onPress={() => onSelect(value)}
             style={({ pressed }) => [
@@ -40,7 +41,7 @@ export function SegmentedControl<Value extends string | number>({
             ]}
           >
             <AppText variant="control" tone={isSelected ? 'background' : 'foreground'} isCentered>
-              {getLabel(value)}
+              {valueLabel}
             </AppText>
           </Pressable>
         );

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { BORDER_WIDTH, SHORT_SPRING, useColors } from '../theme';
@@ -6,34 +6,44 @@ import { PressableRow, type PressableRowProps } from './ListRow';
 
 const THUMB_TRAVEL = 22;
 
+interface ThumbProps {
+  isOn: boolean;
+  color: string;
+}
+
 /** Mounts at the opposite end and slides from there. */
-function SlidingThumb({ isOn, color }: { isOn: boolean; color: string }): ReactElement {
+function SlidingThumb({ isOn, color }: ThumbProps): ReactElement {
   const offset = useSharedValue(isOn ? 0 : THUMB_TRAVEL);
   const position = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   useEffect(() => offset.set(withSpring(isOn ? THUMB_TRAVEL : 0, SHORT_SPRING)), [isOn, offset]);
   return <Animated.View style={[styles.thumb, { backgroundColor: color }, position]} />;
 }
 
-/** The thumb is a plain view until `isOn` changes, because an animated one is slow to mount. */
-function ToggleIndicator({ isOn }: { isOn: boolean }): ReactElement {
-  const colors = useColors();
+/** A plain view until `isOn` changes, because an animated one is slow to mount. */
+function Thumb({ isOn, color }: ThumbProps): ReactElement {
   const [wasInitiallyOn] = useState(isOn);
   const [hasChanged, setHasChanged] = useState(false);
   if (!hasChanged && isOn !== wasInitiallyOn) {
     setHasChanged(true);
   }
 
+  return hasChanged ? (
+    <SlidingThumb isOn={isOn} color={color} />
+  ) : (
+    <View style={[styles.thumb, { backgroundColor: color }, isOn && styles.thumbOn]} />
+  );
+}
+
+/** The colors show the new value first, and the thumb's animation starts in a later render. */
+function ToggleIndicator({ isOn }: { isOn: boolean }): ReactElement {
+  const colors = useColors();
+  const isThumbOn = useDeferredValue(isOn);
   const trackColors = isOn
     ? { borderColor: colors.foreground, backgroundColor: colors.foreground }
     : { borderColor: colors.secondaryText };
-  const thumbColor = isOn ? colors.background : colors.secondaryText;
   return (
     <View style={[styles.track, trackColors]}>
-      {hasChanged ? (
-        <SlidingThumb isOn={isOn} color={thumbColor} />
-      ) : (
-        <View style={[styles.thumb, { backgroundColor: thumbColor }, isOn && styles.thumbOn]} />
-      )}
+      <Thumb isOn={isThumbOn} color={isOn ? colors.background : colors.secondaryText} />
     </View>
   );
 }
