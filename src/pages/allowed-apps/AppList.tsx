@@ -1,6 +1,6 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { Inset, StatusMessage, useWindowLayout } from '../../shared/ui';
 import {
   filterAppEntries,
@@ -11,6 +11,9 @@ import {
 } from './appEntries';
 import { AppRow } from './AppRow';
 import { FilterControl, SearchField } from './ListControls';
+
+/** What fits a phone's screen. FlatList keeps these rows mounted. */
+const INITIAL_ROW_COUNT = 8;
 
 interface Props {
   entries: AppEntry[];
@@ -30,15 +33,28 @@ export function AppList({ entries, draft }: Props): ReactElement {
   const { isTall } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<AppFilter>('all');
-  const deferredQuery = useDeferredValue(query);
+  const [isTyping, setIsTyping] = useState(false);
+  const listRef = useRef<FlatList<AppEntry>>(null);
 
-  const matches = useMemo(() => searchAppEntries(entries, deferredQuery), [entries, deferredQuery]);
+  const stopTyping = useCallback(() => {
+    Keyboard.dismiss();
+    setIsTyping(false);
+  }, []);
+
+  // New results start at the top. A short screen is already there, because its controls are.
+  useLayoutEffect(() => {
+    if (isTall) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+  }, [query, filter, isTall]);
+
+  const matches = useMemo(() => searchAppEntries(entries, query), [entries, query]);
   const rows = useMemo(() => filterAppEntries(matches, filter, draft), [matches, filter, draft]);
   const allowedCount = matches.filter(entry => isAllowedInDraft(entry, draft)).length;
 
   const controls = (
     <Inset gap={8}>
-      <SearchField query={query} onChange={setQuery} />
+      <SearchField initialQuery={query} onSearch={setQuery} onFocusChange={setIsTyping} />
       <FilterControl
         filter={filter}
         matchCount={matches.length}
@@ -48,7 +64,7 @@ export function AppList({ entries, draft }: Props): ReactElement {
     </Inset>
   );
 
-  const isSearching = deferredQuery.trim() !== '';
+  const isSearching = query.trim() !== '';
   // FlatList renders again only if a prop changes, which a keystroke or a toggle need not cause.
   const emptyMessage = useMemo(
     () =>
@@ -69,12 +85,16 @@ export function AppList({ entries, draft }: Props): ReactElement {
     <>
       {isTall && controls}
       <FlatList
+        ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
         ListHeaderComponent={isTall ? null : controls}
         ListEmptyComponent={emptyMessage}
-        windowSize={3}
+        initialNumToRender={INITIAL_ROW_COUNT}
+        // A keystroke can replace every mounted row, so none is mounted off screen while typing.
+        windowSize={isTyping ? 1 : 3}
+        onScrollBeginDrag={stopTyping}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -1,27 +1,42 @@
-import { memo, type ReactElement } from 'react';
+import { memo, startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GlyphButton, SegmentedControl, TextField } from '../../shared/ui';
 import { APP_FILTERS, type AppFilter } from './appEntries';
 
 interface SearchFieldProps {
-  query: string;
-  onChange: (query: string) => void;
+  initialQuery: string;
+  /** Called in a transition, so that the field renders before the results. */
+  onSearch: (query: string) => void;
+  onFocusChange: (isFocused: boolean) => void;
 }
 
 export const SearchField = memo(function SearchFieldView({
-  query,
-  onChange,
+  initialQuery,
+  onSearch,
+  onFocusChange,
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
+  const [query, setQuery] = useState(initialQuery);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    startTransition(() => onSearch(text));
+  }
+
   const clearButton = (
-    <GlyphButton glyph="close" label={t('allowedApps.clearSearch')} onPress={() => onChange('')} />
+    <GlyphButton
+      glyph="close"
+      label={t('allowedApps.clearSearch')}
+      onPress={() => changeQuery('')}
+    />
   );
   return (
     <TextField
       label={t('allowedApps.search')}
       inlineGlyph="search"
       value={query}
-      onChangeText={onChange}
+      onChangeText={changeQuery}
+      onFocusChange={onFocusChange}
       autoCapitalize="none"
       enterKeyHint="search"
       trailing={query === '' ? undefined : clearButton}

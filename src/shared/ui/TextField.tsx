@@ -11,6 +11,7 @@ export interface TextFieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   trailing?: ReactElement;
+  onFocusChange?: (isFocused: boolean) => void;
   ref?: Ref<TextInput>;
 }
 
@@ -20,6 +21,7 @@ export function TextField({
   hint,
   error,
   trailing,
+  onFocusChange,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
@@ -27,6 +29,11 @@ export function TextField({
   const validBorderColor = isFocused ? colors.foreground : colors.surface;
   const borderColor = error ? colors.errorText : validBorderColor;
   const note = error ?? hint;
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
 
   return (
     <View style={styles.field}>
@@ -41,8 +48,8 @@ export function TextField({
           cursorColor={colors.foreground}
           selectionColor={colors.softShadow}
           autoCorrect={false}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onFocus={() => changeFocus(true)}
+          onBlur={() => changeFocus(false)}
           style={[styles.input, { color: colors.foreground }]}
           {...inputProps}
         />
