@@ -66,6 +66,14 @@ it('says that the list may be out of date if the packages cannot be resolved', a
   expect(screen.getByText('This list may be out of date')).toBeOnTheScreen();
 });
 
+it('does not report a feature as having no app if the packages cannot be resolved', async () => {
+  spyOnWarnings();
+
+  await renderDeviceFeatures({ failingCalls: ['resolveIntents'] });
+
+  expect(getFeatureSwitch('Camera')).not.toHaveTextContent(/No app for this/);
+});
+
 describe('system settings', () => {
   it('stay off if the warning is cancelled', async () => {
     await renderDeviceFeatures();

@@ -57,6 +57,7 @@ export function DeviceFeaturesPage(): ReactElement {
             key={feature.id}
             feature={feature}
             isAllowed={isAllowed}
+            hasRefreshFailed={hasRefreshFailed}
             onToggle={() => toggleFeature(feature.id, isAllowed)}
           />
         );

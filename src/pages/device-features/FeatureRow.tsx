@@ -9,10 +9,17 @@ import { ToggleRow } from '../../shared/ui';
 interface Props {
   feature: DeviceFeature;
   isAllowed: boolean;
+  /** An empty `feature.packages` then does not mean that the device has no app for it. */
+  hasRefreshFailed: boolean;
   onToggle: () => void;
 }
 
-export function FeatureRow({ feature, isAllowed, onToggle }: Props): ReactElement {
+export function FeatureRow({
+  feature,
+  isAllowed,
+  hasRefreshFailed,
+  onToggle,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const labels = useAppSelector(
@@ -24,6 +31,7 @@ export function FeatureRow({ feature, isAllowed, onToggle }: Props): ReactElemen
     void dispatch(loadAppDetails(feature.packages));
   }, [dispatch, feature.packages]);
 
+  const emptyDetail = hasRefreshFailed ? undefined : t('features.noApp');
   return (
     <ToggleRow
       glyph={feature.id}
@@ -31,7 +39,7 @@ export function FeatureRow({ feature, isAllowed, onToggle }: Props): ReactElemen
       detail={
         labels.length > 0
           ? t('features.opens', { labels: [...new Set(labels)].join(', ') })
-          : t('features.noApp')
+          : emptyDetail
       }
       isChecked={isAllowed}
       onPress={onToggle}
