@@ -17,3 +17,8 @@ export function useAppDetails(packageName: string): InstalledApp | null | undefi
 
   return details;
 }
+
+/** Returns `packageName` until the app is loaded, and if it is not installed. */
+export function useAppLabel(packageName: string): string {
+  return useAppDetails(packageName)?.label ?? packageName;
+}

@@ -6,7 +6,7 @@ import { selectFeaturePackages } from '../../entities/device-feature';
 import { loadAppCatalog, selectAppCatalog } from '../../entities/installed-app';
 import { useDependencies, useKioskEvent } from '../../shared/platform';
 import { useAppDispatch, useAppSelector } from '../../shared/state';
-import { ActionButton, Banner, Inset, LoadingMessage, StatusMessage } from '../../shared/ui';
+import { Banner, Inset, LoadingMessage, RetryMessage } from '../../shared/ui';
 import { EditorPage } from '../../widgets/editor-page';
 import { applyDraft, buildAppEntries } from './appEntries';
 import { AppList } from './AppList';
@@ -33,11 +33,8 @@ const AppEditor = memo(function AppEditorView({ draft }: { draft: Record<string,
   useEffect(loadCatalog, [loadCatalog]);
   useKioskEvent('packageChanged', loadCatalog);
 
-  const retry = { label: t('common.retry'), onPress: loadCatalog };
   const placeholder = hasLoadFailed ? (
-    <StatusMessage glyph="caution" title={t('allowedApps.loadFailed')}>
-      <ActionButton variant="secondary" {...retry} />
-    </StatusMessage>
+    <RetryMessage title={t('allowedApps.loadFailed')} onRetry={loadCatalog} />
   ) : (
     <LoadingMessage label={t('common.loadingApps')} />
   );
@@ -57,7 +54,10 @@ const AppEditor = memo(function AppEditorView({ draft }: { draft: Record<string,
     >
       {catalog !== null && hasLoadFailed && (
         <Inset>
-          <Banner title={t('allowedApps.refreshFailed')} action={retry} />
+          <Banner
+            title={t('allowedApps.refreshFailed')}
+            action={{ label: t('common.retry'), onPress: loadCatalog }}
+          />
         </Inset>
       )}
       {catalog === null ? placeholder : <AppList entries={entries} draft={draft} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppIcon, useAppDetails } from '../../entities/installed-app';
+import { AppIcon, useAppLabel } from '../../entities/installed-app';
 import { EmergencyCallButton } from '../../features/call-emergency';
 import { tryOperation } from '../../shared/lib';
 import type { PageProps } from '../../shared/navigation';
@@ -16,7 +16,7 @@ export function BlockPage({ navigation, route }: PageProps<'Block'>): ReactEleme
   const colors = useColors();
   const { isTall } = useWindowLayout();
   const { kioskNative } = useDependencies();
-  const label = useAppDetails(packageName)?.label ?? packageName;
+  const label = useAppLabel(packageName);
 
   function returnHome(): void {
     navigation.popTo('Home');

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppDetails } from '../../entities/installed-app';
+import { useAppLabel } from '../../entities/installed-app';
 import { useDependencies } from '../../shared/platform';
 import { ActionButton, Dialog, TextButton, useNativeAction } from '../../shared/ui';
 
@@ -10,7 +10,7 @@ export function RestartAppButton({ packageName }: { packageName: string }): Reac
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { kioskNative } = useDependencies();
-  const label = useAppDetails(packageName)?.label ?? packageName;
+  const label = useAppLabel(packageName);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const restartApp = useNativeAction(

@@ -10,7 +10,7 @@ import {
 } from '../../entities/allowed-app';
 import { selectFeaturePackages } from '../../entities/device-feature';
 import { selectDeviceStatus } from '../../entities/device-status';
-import { AppIcon, useAppDetails } from '../../entities/installed-app';
+import { AppIcon, useAppLabel } from '../../entities/installed-app';
 import {
   CLASS_NAME_PATTERN,
   isBrowserTabClass,
@@ -53,7 +53,7 @@ function AllowRow({ allowance, isAllowed }: AllowRowProps): ReactElement {
 export function BlockGroupRows({ group }: { group: BlockGroup }): ReactElement {
   const { packageName, blockCount, lastTimestamp } = group;
   const { t, i18n } = useTranslation();
-  const label = useAppDetails(packageName)?.label ?? packageName;
+  const label = useAppLabel(packageName);
   const { uses24HourClock } = useAppSelector(selectDeviceStatus);
   const isSettingsApp = useAppSelector(state =>
     selectFeaturePackages(state, 'settings').includes(packageName),

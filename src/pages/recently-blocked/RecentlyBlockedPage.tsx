@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { logError } from '../../shared/lib';
 import type { PageProps } from '../../shared/navigation';
 import { useDependencies } from '../../shared/platform';
-import { ActionButton, AppText, Inset, LoadingMessage, Page, StatusMessage } from '../../shared/ui';
+import { AppText, Inset, LoadingMessage, Page, RetryMessage, StatusMessage } from '../../shared/ui';
 import { AllowanceList } from './AllowanceList';
 import { BlockGroupRows } from './BlockGroupRows';
 import { groupBlocks, type BlockGroup } from './groupBlocks';
@@ -30,11 +30,7 @@ export function RecentlyBlockedPage({ navigation }: PageProps<'RecentlyBlocked'>
       return <LoadingMessage label={t('common.loadingApps')} />;
     }
     if (groups === 'failed') {
-      return (
-        <StatusMessage glyph="caution" title={t('blocked.loadFailed')}>
-          <ActionButton variant="secondary" label={t('common.retry')} onPress={loadBlocks} />
-        </StatusMessage>
-      );
+      return <RetryMessage title={t('blocked.loadFailed')} onRetry={loadBlocks} />;
     }
     return (
       <StatusMessage glyph="done" title={t('blocked.empty')} message={t('blocked.emptyMessage')} />

@@ -16,7 +16,7 @@ import {
   AppText,
   Inset,
   Page,
-  StatusMessage,
+  RetryMessage,
   useToast,
   useWindowLayout,
 } from '../../shared/ui';
@@ -89,11 +89,7 @@ export function NewCodePage(): ReactElement {
 
   return (
     <Page title={t('recoveryCode.title')} onBack={navigation.goBack} footer={confirmButton}>
-      {hasFailed && (
-        <StatusMessage glyph="caution" title={t('recoveryCode.createFailed')}>
-          <ActionButton variant="secondary" label={t('common.retry')} onPress={createCode} />
-        </StatusMessage>
-      )}
+      {hasFailed && <RetryMessage title={t('recoveryCode.createFailed')} onRetry={createCode} />}
       {code !== null && (
         <Inset>
           <AppText>{t('recoveryCode.instructions')}</AppText>

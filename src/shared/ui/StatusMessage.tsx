@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SIDE_MARGIN, useColors } from '../theme';
+import { ActionButton } from './ActionButton';
 import { AppText, type Tone } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
@@ -29,6 +31,20 @@ export function StatusMessage({ glyph, glyphTone, title, message, children }: Pr
       </View>
       {children}
     </View>
+  );
+}
+
+interface RetryMessageProps {
+  title: string;
+  onRetry: () => void;
+}
+
+export function RetryMessage({ title, onRetry }: RetryMessageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatusMessage glyph="caution" title={title}>
+      <ActionButton variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </StatusMessage>
   );
 }
 
