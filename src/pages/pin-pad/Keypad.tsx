@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SHADOW_DEPTH } from '../../shared/theme';
@@ -16,7 +16,7 @@ interface DigitKeyProps {
   onDigit: (digit: string) => void;
 }
 
-function DigitKey({ digit, isDisabled, onDigit }: DigitKeyProps): ReactElement {
+const DigitKey = memo(function DigitKeyView({ digit, isDisabled, onDigit }: DigitKeyProps) {
   return (
     <RaisedPressable
       label={digit}
@@ -27,7 +27,7 @@ function DigitKey({ digit, isDisabled, onDigit }: DigitKeyProps): ReactElement {
       <AppText variant="digits">{digit}</AppText>
     </RaisedPressable>
   );
-}
+});
 
 interface Props extends Omit<DigitKeyProps, 'digit'> {
   onDelete: () => void;
